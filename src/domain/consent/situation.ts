@@ -1,0 +1,1 @@
+export type ConsentSituation = "both_attend" | "other_absent" | "sole_custody" | "unreachable"

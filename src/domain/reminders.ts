@@ -1,0 +1,89 @@
+import * as v from "valibot"
+import { addCalendarMonths, timestampSchema, toLocalDate, type IsoDate } from "./dates"
+import type { Profile } from "./profile"
+
+const OFFSET_MONTHS = [12, 9, 6, 3, 1]
+const REMINDER_HOUR = 9
+/** iOS keeps this many pending notifications and drops the rest without an error. */
+export const MAX_PENDING_REMINDERS = 64
+
+const reminderStateSchema = v.picklist(["scheduled", "queued", "skipped_past"])
+
+export interface PlannedReminder {
+    profileId: string
+    offsetMonths: number
+    fireAt: Date
+    state: v.InferOutput<typeof reminderStateSchema>
+}
+
+/** The outcome of a planned reminder. It is `scheduled` only after the OS has accepted it. */
+export const reminderRecordSchema = v.object({
+    profileId: v.string(),
+    offsetMonths: v.number(),
+    fireAt: timestampSchema,
+    state: reminderStateSchema,
+})
+export type ReminderRecord = v.InferOutput<typeof reminderRecordSchema>
+
+export interface ReminderContent {
+    title: string
+    body: string
+}
+
+/** Returns the five reminder times for `expiryDate`, earliest first. */
+export function getReminderTimes(expiryDate: IsoDate): { offsetMonths: number; fireAt: Date }[] {
+    return OFFSET_MONTHS.map((offsetMonths) => ({
+        offsetMonths,
+        fireAt: toLocalDate(addCalendarMonths(expiryDate, -offsetMonths), REMINDER_HOUR),
+    }))
+}
+
+/** Returns the reminders of every profile that has them on, earliest first. */
+export function planReminders(
+    profiles: Pick<Profile, "id" | "expiryDate" | "remindersOn">[],
+    now: Date,
+): PlannedReminder[] {
+    const reminders = profiles
+        .filter((profile) => profile.remindersOn)
+        .flatMap(({ id, expiryDate }) =>
+            getReminderTimes(expiryDate).map((time) => ({ profileId: id, ...time })),
+        )
+        .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
+    const pastCount = reminders.filter(({ fireAt }) => fireAt <= now).length
+
+    function getState(index: number): PlannedReminder["state"] {
+        if (index < pastCount) return "skipped_past"
+        return index < pastCount + MAX_PENDING_REMINDERS ? "scheduled" : "queued"
+    }
+
+    return reminders.map((reminder, index) => ({ ...reminder, state: getState(index) }))
+}
+
+/** The OS identifier. Scheduling it again replaces the pending notification. */
+export function getReminderId(profileId: string, offsetMonths: number): string {
+    return `${profileId}:${offsetMonths}`
+}
+
+const MONTH_NAMES = [
+    "January",
+    "February",
+    "March",
+    "April",
+    "May",
+    "June",
+    "July",
+    "August",
+    "September",
+    "October",
+    "November",
+    "December",
+]
+
+/** Contains no name or number, because it appears on the lock screen. */
+export function getReminderContent(expiryDate: IsoDate): ReminderContent {
+    const date = toLocalDate(expiryDate)
+    return {
+        title: "Passport renewal reminder",
+        body: `A passport in your family expires in ${MONTH_NAMES[date.getMonth()]} ${date.getFullYear()}.`,
+    }
+}

@@ -1,0 +1,5 @@
+import type { PermissionState } from "../permission"
+
+export interface CameraServices {
+    getPermission: () => Promise<PermissionState>
+}
