@@ -1,0 +1,58 @@
+import { getRecordOwner } from "../../src/domain/personRecord"
+import type { QuizAnswers } from "../../src/domain/quizAnswers"
+import type { Route } from "../../src/domain/route"
+import { openStores, type Scenario } from "./Scenario"
+
+const RENEWAL_ANSWERS: QuizAnswers = {
+    passportCondition: "intact",
+    ageAtIssue: "16_or_older",
+    issuePeriod: "1_to_15_years",
+    dataChange: "none",
+    currentAge: "25_or_older",
+    expiryPeriod: "within_1_year",
+    residence: "us",
+    travelWindow: "none",
+}
+
+/** Requires the `family` scenario. */
+function createRouteScenario(
+    description: string,
+    profileId: string,
+    route: Route,
+    answers: QuizAnswers,
+): Scenario {
+    return {
+        description,
+        async seed(services) {
+            const { profiles, quizSessions, settings } = await openStores(services)
+            const profile = profiles.getData().find(({ id }) => id === profileId)
+            await quizSessions.save(profile, () => ({
+                ...getRecordOwner(profile),
+                route,
+                answers: { ...RENEWAL_ANSWERS, ...answers },
+                completedAt: services.getNow().toISOString(),
+            }))
+            await settings.save({ preparingProfileId: profileId })
+        },
+    }
+}
+
+export const PREPARE_SCENARIOS: Record<string, Scenario> = {
+    "route-online": createRouteScenario("Maya renews online", "maya", "opr", {}),
+    "route-mail": createRouteScenario("Maya renews by mail", "maya", "ds82", {
+        dataChange: "name_documented",
+    }),
+    "route-correction": createRouteScenario("Maya has a printing error", "maya", "ds5504", {
+        dataChange: "printing_error",
+    }),
+    "route-urgent": createRouteScenario("Maya travels within 3 weeks", "maya", "ds82", {
+        travelWindow: "under_3_weeks",
+    }),
+    "route-abroad": createRouteScenario("Maya lives abroad", "maya", "ds82", {
+        residence: "abroad",
+    }),
+    "route-child": createRouteScenario("Leo applies in person", "leo", "ds11", {
+        ageAtIssue: "under_16",
+        currentAge: "under_16",
+    }),
+}

@@ -1,0 +1,3 @@
+import { defineScene } from "../support/defineScene"
+
+defineScene("family-list", ["family"])

@@ -1,0 +1,72 @@
+import AxeBuilder from "@axe-core/playwright"
+import type { Page } from "@playwright/test"
+import { expect, openPreview, test } from "./fixtures"
+
+const ANIMATION_TIMEOUT_MS = 400
+const MAX_SCREENSHOT_HEIGHT = 3200
+
+/** Imitates the phone's text size setting. Icons and text that is marked decorative keep their size. */
+async function scaleText(page: Page, textScale: number) {
+    await page.evaluate((scale) => {
+        const elements = [...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea")]
+            .filter((element) => !element.closest("[aria-hidden=true], [role=img], [role=tablist]"))
+            .map((element) => {
+                const { fontSize, lineHeight } = getComputedStyle(element)
+                return { element, fontSize, lineHeight }
+            })
+        for (const { element, fontSize, lineHeight } of elements) {
+            element.style.fontSize = `calc(${fontSize} * ${scale})`
+            element.style.lineHeight = `calc(${lineHeight} * ${scale})`
+        }
+    }, textScale)
+}
+
+function measureScrollOverflow(page: Page) {
+    return page.evaluate(() =>
+        Math.max(
+            0,
+            ...[...document.querySelectorAll("div")]
+                .filter((element) => !element.closest("[aria-hidden=true]"))
+                .filter((element) => getComputedStyle(element).overflowY === "auto")
+                .map((element) => element.scrollHeight - element.clientHeight),
+        ),
+    )
+}
+
+/** Saves the viewport, and a second, taller picture when the screen scrolls. */
+async function saveScreenshots(page: Page, basePath: string) {
+    await page.screenshot({ path: `${basePath}.png` })
+    const overflow = await measureScrollOverflow(page)
+    const viewport = page.viewportSize()
+    if (overflow === 0 || !viewport) return
+    await page.setViewportSize({
+        ...viewport,
+        height: Math.min(viewport.height + overflow, MAX_SCREENSHOT_HEIGHT),
+    })
+    await page.waitForTimeout(ANIMATION_TIMEOUT_MS)
+    await page.screenshot({ path: `${basePath}.full.png` })
+}
+
+async function expectAccessible(page: Page) {
+    const { violations } = await new AxeBuilder({ page }).analyze()
+    const severeViolations = violations
+        .filter(({ impact }) => impact === "serious" || impact === "critical")
+        .map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }))
+    expect(severeViolations).toEqual([])
+}
+
+/** Declares one state of one screen. `npm test` audits it and `npm run screenshots` captures it. */
+export function defineScene(
+    name: string,
+    scenarios: string[],
+    reachState?: (page: Page) => Promise<unknown>,
+) {
+    test(name, async ({ page, sceneAction, extraScenarios, textScale }, { project }) => {
+        await openPreview(page, [...scenarios, ...extraScenarios])
+        await reachState?.(page)
+        await page.waitForTimeout(ANIMATION_TIMEOUT_MS)
+        if (sceneAction === "audit") return expectAccessible(page)
+        if (textScale !== 1) await scaleText(page, textScale)
+        await saveScreenshots(page, `screenshots/${project.name}/${name}`)
+    })
+}

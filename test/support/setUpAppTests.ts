@@ -1,0 +1,21 @@
+import { AppState } from "react-native"
+import "./appState"
+
+// Jest has no native layout pass, so these two libraries get fixed measurements.
+jest.mock(
+    "react-native-safe-area-context",
+    () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+)
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+    const viewport = { x: 0, y: 0, width: 390, height: 844 }
+    return {
+        ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+        measureParentSize: () => viewport,
+        measureFirstChildLayout: () => viewport,
+        measureItemLayout: () => ({ ...viewport, height: 64 }),
+    }
+})
+
+beforeEach(() => {
+    AppState.currentState = "active"
+})
