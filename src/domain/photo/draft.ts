@@ -1,8 +1,11 @@
 import * as v from "valibot"
-import { timestampSchema } from "../dates"
+import { addCalendarMonths, timestampSchema, toIsoDate, type IsoDate } from "../dates"
 import { photoModeSchema } from "./source"
 
+const MAX_PHOTO_AGE_MONTHS = 6
+
 const checkStateSchema = v.picklist(["unchecked", "pass", "fail"])
+export type CheckState = v.InferOutput<typeof checkStateSchema>
 
 export const photoDraftSchema = v.object({
     id: v.string(),
@@ -36,4 +39,37 @@ export const UNCHECKED_PHOTO_CHECKS: PhotoDraft["checks"] = {
     lighting: "unchecked",
     glasses: "unchecked",
     expression: "unchecked",
+}
+
+export type PhotoCheck = keyof PhotoDraft["checks"]
+
+/** In display order. */
+export const PHOTO_CHECKS: PhotoCheck[] = [
+    "background",
+    "headSize",
+    "lighting",
+    "glasses",
+    "expression",
+]
+
+export function countChecks(draft: PhotoDraft, state: CheckState): number {
+    return PHOTO_CHECKS.filter((check) => draft.checks[check] === state).length
+}
+
+/** The local date on which the photo was captured or imported. */
+export function getDraftDate(draft: PhotoDraft): IsoDate {
+    return toIsoDate(new Date(draft.createdAt))
+}
+
+export function isDraftOutdated(draft: PhotoDraft, today: IsoDate): boolean {
+    return today > addCalendarMonths(getDraftDate(draft), MAX_PHOTO_AGE_MONTHS)
+}
+
+/** Keeps each person's drafts together, newest first. The person with the newest draft leads. */
+export function sortDrafts(drafts: PhotoDraft[]): PhotoDraft[] {
+    const newestFirst = [...drafts].sort(
+        (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    )
+    const profileIds = [...new Set(newestFirst.map(({ profileId }) => profileId))]
+    return profileIds.flatMap((id) => newestFirst.filter(({ profileId }) => profileId === id))
 }
