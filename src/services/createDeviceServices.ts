@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { randomUUID } from "expo-crypto"
+import { installRandomUuid } from "./calendar/installRandomUuid"
 import { expoCameraServices } from "./camera/expoCameraServices"
 import { nativeDatePicker } from "./datePicker/nativeDatePicker"
 import { expoFileStore } from "./files/expoFileStore"
@@ -12,6 +13,7 @@ import { expoSharing } from "./sharing/expoSharing"
 import { expoSystemActions } from "./system/expoSystemActions"
 
 export function createDeviceServices(): Services {
+    installRandomUuid()
     return {
         getNow: () => new Date(),
         createId: randomUUID,
