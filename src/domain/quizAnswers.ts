@@ -24,3 +24,17 @@ export const quizAnswersSchema = v.partial(
     }),
 )
 export type QuizAnswers = v.InferOutput<typeof quizAnswersSchema>
+
+export type QuestionId = keyof QuizAnswers
+export type AnswerValue<Id extends QuestionId = QuestionId> = NonNullable<QuizAnswers[Id]>
+
+export const QUESTION_IDS = v.keyof(quizAnswersSchema).options
+
+/** False while the answers leave it open. No passport is valid for 15 years. */
+export function isKnownExpired({ expiryPeriod, issuePeriod }: QuizAnswers): boolean {
+    return (
+        expiryPeriod === "expired_under_5_years" ||
+        expiryPeriod === "expired_5_years_or_more" ||
+        issuePeriod === "15_years_or_more"
+    )
+}
