@@ -1,5 +1,6 @@
 import * as v from "valibot"
 import { addCalendarMonths, timestampSchema, toIsoDate, type IsoDate } from "../dates"
+import { CROP_SIDE_PIXELS, PHOTO_SIDE_INCHES, PRINT_DPI } from "./geometry"
 import { photoModeSchema } from "./source"
 
 const MAX_PHOTO_AGE_MONTHS = 6
@@ -72,4 +73,13 @@ export function sortDrafts(drafts: PhotoDraft[]): PhotoDraft[] {
     )
     const profileIds = [...new Set(newestFirst.map(({ profileId }) => profileId))]
     return profileIds.flatMap((id) => newestFirst.filter(({ profileId }) => profileId === id))
+}
+
+export function isCropTooSmall(draft: PhotoDraft): boolean {
+    return draft.crop.size < CROP_SIDE_PIXELS
+}
+
+/** The detail that reaches the paper: a larger crop is scaled down to 300 dpi. */
+export function getPrintDpi(draft: PhotoDraft): number {
+    return Math.min(PRINT_DPI, Math.floor(draft.crop.size / PHOTO_SIDE_INCHES))
 }
