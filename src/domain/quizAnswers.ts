@@ -38,3 +38,7 @@ export function isKnownExpired({ expiryPeriod, issuePeriod }: QuizAnswers): bool
         issuePeriod === "15_years_or_more"
     )
 }
+
+export function areAnswersEqual(first: QuizAnswers, second: QuizAnswers): boolean {
+    return QUESTION_IDS.every((id) => first[id] === second[id])
+}

@@ -1,0 +1,113 @@
+import contacts from "../data/contacts.json"
+import { listNotices, type PathwayNotice, type PathwayReason } from "./pathway"
+import { formatWorstCase } from "./processingTime"
+import type { QuizResult } from "./quizSession"
+import { ROUTE_LABELS, type Route } from "./route"
+
+export const REASON_TEXT: Record<PathwayReason, string> = {
+    first_passport: "A first passport is always applied for in person.",
+    damaged: "A damaged passport can’t be renewed.",
+    lost_or_stolen: "A lost or stolen passport can’t be renewed.",
+    limited_validity: "The last passport was issued for a limited time.",
+    applicant_under_16: "Children under 16 apply in person every time.",
+    issued_under_16: "The last passport was issued under age 16, so it can’t be renewed.",
+    issued_15_years_ago: "The last passport was issued 15 or more years ago.",
+    name_undocumented: "The name changed without a legal document.",
+    printing_error: "An error in a valid passport is corrected for free, at any age.",
+    recent_name_change: "A name change in a passport’s first year has no application fee.",
+    renewable: "The passport is undamaged and was issued at 16 or older, under 15 years ago.",
+    online_eligible: "Age, expiry date, residence and travel plans all allow online renewal.",
+    online_data_change: "Names and other details can’t be changed online.",
+    online_under_25: "Online renewal is for ages 25 and up.",
+    online_too_early: "Online renewal opens one year before expiry.",
+    online_too_late: "Online renewal closes 5 years after expiry.",
+    online_abroad: "Online renewal is only for people in the U.S.",
+    online_travel: "Online renewal needs 6 weeks without travel abroad.",
+}
+
+/** The notices that are plain text. The others have a card with contacts. */
+export type TextNotice = Exclude<PathwayNotice, "abroad" | "urgent_travel">
+
+export function getNoticeText(
+    notice: TextNotice,
+    route: Route,
+): { title: string; message: string } {
+    const routineTime = formatWorstCase({ route, speed: "standard", fastReturn: false })
+    const fastestTime = formatWorstCase({ route, speed: "expedited", fastReturn: true })
+    const texts = {
+        urgent_travel_abroad: {
+            title: "Contact the embassy today",
+            message: "Give them the travel date, and don’t mail the passport before they answer.",
+        },
+        expedite_needed: {
+            title: "Ask for expedited service",
+            message: `Add 1-3 day delivery too. Even then it can take ${fastestTime}, so call ${contacts.phones.passportCenter.displayNumber} if the trip gets close.`,
+        },
+        routine_may_be_late: {
+            title: "Routine service may miss the trip",
+            message: `With mailing it can take ${routineTime}. ${route === "opr" ? "Renewing by mail lets you expedite." : "Expedited service is safer."}`,
+        },
+        report_lost_passport: {
+            title: "Report it lost or stolen",
+            message:
+                "Unless it has expired, report it online, on Form DS-64 or with this application. It stays invalid even if it turns up.",
+        },
+        ds5504_may_be_free: {
+            title: "A replacement may be free",
+            message:
+                "If you paid the full fee and it was limited to 2 years or less, Form DS-5504 may replace it, but not after repeated loss or damage. Follow the notice that came with it.",
+        },
+        online_cancels_passport: {
+            title: "Submitting cancels the old passport",
+            message: "You keep it, but can’t travel on it from that moment.",
+        },
+        parental_consent: {
+            title: "Both parents must consent",
+            message: "The child attends with both parents, or you bring a consent form.",
+        },
+        parental_awareness: {
+            title: "One parent must know",
+            message:
+                "At 16 or 17, a parent can come along, pay by check, or sign a note and add a copy of their ID.",
+        },
+        unused_validity_lost: {
+            title: "There’s over a year left",
+            message: "You can renew now, but the unused time isn’t added to the new passport.",
+        },
+    }
+    return texts[notice]
+}
+
+/** Where the application goes. Urgent travel and residence abroad override the route's own. */
+export type Venue = "online" | "mail" | "facility" | "agency" | "embassy"
+
+const ROUTE_VENUES: Record<Route, Venue> = {
+    opr: "online",
+    ds82: "mail",
+    ds5504: "mail",
+    ds11: "facility",
+}
+
+export function getVenue({ answers, route }: QuizResult): Venue {
+    const notices = listNotices(answers, route)
+    if (notices.includes("abroad")) return "embassy"
+    return notices.includes("urgent_travel") ? "agency" : ROUTE_VENUES[route]
+}
+
+export function getHeadline(result: QuizResult): { title: string; summary: string } {
+    const { title } = ROUTE_LABELS[result.route]
+    const headlines = {
+        online: { title, summary: "No appointment, and nothing to mail." },
+        mail: { title, summary: "No appointment. You mail it yourself." },
+        facility: { title, summary: "At a post office or another acceptance facility." },
+        agency: {
+            title: "Go to a passport agency",
+            summary: "The trip is under 3 weeks away.",
+        },
+        embassy: {
+            title: "Apply through your embassy",
+            summary: "Applications from abroad start there.",
+        },
+    }
+    return headlines[getVenue(result)]
+}

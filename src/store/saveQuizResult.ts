@@ -1,0 +1,29 @@
+import { Mutex } from "async-mutex"
+import { getRecordOwner, isOwnedBy } from "../domain/personRecord"
+import type { Profile } from "../domain/profile"
+import { areAnswersEqual } from "../domain/quizAnswers"
+import type { QuizResult } from "../domain/quizSession"
+import type { Stores } from "./createStores"
+
+// A save spans two collections, and must compare against the outcome of the save before it.
+const mutex = new Mutex()
+
+/** Writes nothing when `result` is already saved. Otherwise the fee inputs are also removed. */
+export function saveQuizResult(
+    { quizSessions, feeCalculations, clock }: Stores,
+    profile: Profile | undefined,
+    { answers, route }: QuizResult,
+): Promise<void> {
+    return mutex.runExclusive(async () => {
+        const previous = quizSessions.getData().find((session) => isOwnedBy(session, profile))
+        if (previous?.route === route && areAnswersEqual(previous.answers, answers)) return
+        // Removing first ensures that an interruption cannot pair the new route with old inputs.
+        await feeCalculations.remove(profile)
+        await quizSessions.save(profile, () => ({
+            ...getRecordOwner(profile),
+            answers,
+            route,
+            completedAt: clock.getState().now.toISOString(),
+        }))
+    })
+}
