@@ -13,7 +13,7 @@ export const MONTHS_PER_YEAR = 12
 const TRAVEL_VALIDITY_MONTHS = 6
 const PLAN_SOON_MONTHS = 12
 /** From this many months on, the countdown also names years. */
-export const LONG_COUNTDOWN_MONTHS = 24
+const LONG_COUNTDOWN_MONTHS = 24
 const VALIDITY_YEARS = { adult: 10, child: 5 }
 
 export interface Countdown {
@@ -39,17 +39,28 @@ export function getPassportStatus(expiryDate: IsoDate, today: IsoDate): Passport
     return expiryDate <= addCalendarMonths(today, PLAN_SOON_MONTHS) ? "plan_soon" : "valid"
 }
 
-export function formatCountdown(countdown: Countdown | null): string {
-    if (!countdown) return "Expired"
+/** Returns the nonzero units of `countdown`, largest first. */
+export function getCountdownParts(countdown: Countdown): { count: number; unit: string }[] {
     const isLong = countdown.months >= LONG_COUNTDOWN_MONTHS
     const years = isLong ? Math.floor(countdown.months / MONTHS_PER_YEAR) : 0
-    const parts = [
+    return [
         { count: years, unit: "year" },
         { count: countdown.months - years * MONTHS_PER_YEAR, unit: "month" },
         { count: countdown.days, unit: "day" },
     ].filter(({ count }) => count > 0)
+}
+
+export function formatCountdown(countdown: Countdown | null): string {
+    if (!countdown) return "Expired"
+    const parts = getCountdownParts(countdown)
     if (parts.length === 0) return "Expires today"
     return parts.map(({ count, unit }) => formatCount(count, unit)).join(" ")
+}
+
+/** From 0 to 1: the share of the last 24 months that is left. */
+export function getRemainingFraction(expiryDate: IsoDate, today: IsoDate): number {
+    const windowDays = countDaysBetween(today, addCalendarMonths(today, LONG_COUNTDOWN_MONTHS))
+    return Math.min(1, Math.max(0, countDaysBetween(today, expiryDate) / windowDays))
 }
 
 export function getRenewByDate(expiryDate: IsoDate): IsoDate {

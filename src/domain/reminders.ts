@@ -2,7 +2,7 @@ import * as v from "valibot"
 import { addCalendarMonths, timestampSchema, toLocalDate, type IsoDate } from "./dates"
 import type { Profile } from "./profile"
 
-const OFFSET_MONTHS = [12, 9, 6, 3, 1]
+export const REMINDER_OFFSET_MONTHS = [12, 9, 6, 3, 1]
 const REMINDER_HOUR = 9
 /** iOS keeps this many pending notifications and drops the rest without an error. */
 export const MAX_PENDING_REMINDERS = 64
@@ -32,7 +32,7 @@ export interface ReminderContent {
 
 /** Returns the five reminder times for `expiryDate`, earliest first. */
 export function getReminderTimes(expiryDate: IsoDate): { offsetMonths: number; fireAt: Date }[] {
-    return OFFSET_MONTHS.map((offsetMonths) => ({
+    return REMINDER_OFFSET_MONTHS.map((offsetMonths) => ({
         offsetMonths,
         fireAt: toLocalDate(addCalendarMonths(expiryDate, -offsetMonths), REMINDER_HOUR),
     }))
@@ -57,6 +57,34 @@ export function planReminders(
     }
 
     return reminders.map((reminder, index) => ({ ...reminder, state: getState(index) }))
+}
+
+export function hasRemindersLeft(expiryDate: IsoDate, now: Date): boolean {
+    return getReminderTimes(expiryDate).some(({ fireAt }) => fireAt > now)
+}
+
+/** `unconfirmed` means that no reconciliation has reported on this time yet. */
+export type TimelineState = "past" | "off" | "unconfirmed" | "queued" | "scheduled"
+
+export function getReminderTimeline(
+    profile: Profile,
+    records: ReminderRecord[],
+    now: Date,
+): { offsetMonths: number; fireAt: Date; state: TimelineState }[] {
+    function getState(fireAt: Date): TimelineState {
+        if (fireAt <= now) return "past"
+        if (!profile.remindersOn) return "off"
+        const timestamp = fireAt.toISOString()
+        const record = records.find(
+            (candidate) => candidate.profileId === profile.id && candidate.fireAt === timestamp,
+        )
+        return !record || record.state === "skipped_past" ? "unconfirmed" : record.state
+    }
+
+    return getReminderTimes(profile.expiryDate).map((time) => ({
+        ...time,
+        state: getState(time.fireAt),
+    }))
 }
 
 /** The OS identifier. Scheduling it again replaces the pending notification. */

@@ -1,0 +1,1 @@
+export const TIME_ZONES = ["Pacific/Pago_Pago", "America/New_York", "Pacific/Guam"]
