@@ -1,6 +1,6 @@
 /** The renewal site takes 54 KB to 10 MB. Each limit uses the stricter meaning of its unit. */
-export const MIN_ONLINE_FILE_BYTES = 54 * 1024
-export const MAX_ONLINE_FILE_BYTES = 10 * 1000 * 1000
+const MIN_ONLINE_FILE_BYTES = 54 * 1024
+const MAX_ONLINE_FILE_BYTES = 10 * 1000 * 1000
 
 interface Encoding {
     quality: number
