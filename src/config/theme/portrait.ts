@@ -9,6 +9,8 @@ export type SkinTone = keyof typeof SKIN_TONES
 /** A drawn photo keeps its colors in both themes. */
 export const PORTRAIT_COLORS = {
     wall: "#F5F5F1",
+    sky: "#CDEBF5",
+    sun: "#F7C948",
     shirt: "#3F6380",
     collar: "#33516A",
     babyShirt: "#F2CB66",

@@ -15,3 +15,32 @@ export function getHeadHeightInches(
 ): number {
     return ((landmarks.chinY - landmarks.crownY) / cropSize) * PHOTO_SIDE_INCHES
 }
+
+/** Vertical positions in a correctly framed photo, as fractions of the side from its top edge. */
+export const GUIDE_RATIOS = {
+    crown: CROWN_MARGIN_RATIO,
+    chin: CROWN_MARGIN_RATIO + HEAD_HEIGHT_INCHES.target / PHOTO_SIDE_INCHES,
+    eyeBandTop: 1 - EYE_BAND_INCHES.maximum / PHOTO_SIDE_INCHES,
+    eyeBandBottom: 1 - EYE_BAND_INCHES.minimum / PHOTO_SIDE_INCHES,
+}
+
+export interface Size {
+    width: number
+    height: number
+}
+
+export interface Square {
+    x: number
+    y: number
+    size: number
+}
+
+export interface Landmarks {
+    crownY: number
+    chinY: number
+    centerX: number
+}
+
+export function clampNumber(value: number, minimum: number, maximum: number): number {
+    return Math.min(Math.max(value, minimum), maximum)
+}
