@@ -1,10 +1,13 @@
+import type { Square } from "../../domain/photo/geometry"
 import type { ImageFile } from "../../domain/photo/source"
 
 export interface RenderOptions {
     /** A square region, in pixels of the upright source. */
-    crop?: { x: number; y: number; size: number }
+    crop?: Square
     /** The output width in pixels. The aspect ratio is kept. */
     width?: number
+    /** Clockwise, in multiples of 90. It is applied last. */
+    rotationDegrees?: number
     /** JPEG quality from 0 to 1. */
     quality: number
 }

@@ -1,11 +1,18 @@
 import type { ReactElement } from "react"
-import { PageTitle } from "../../../components/layout/PageTitle"
-import { Screen } from "../../../components/layout/Screen"
+import type { RootScreenProps } from "../../../navigation/routes"
+import { DarkTheme } from "../DarkTheme"
+import { DraftAlignment } from "./DraftAlignment"
+import { NewPhotoAlignment } from "./NewPhotoAlignment"
 
-export function PhotoAlignScreen(): ReactElement {
+export function PhotoAlignScreen({ route }: RootScreenProps<"PhotoAlign">): ReactElement {
+    const source = route.params
     return (
-        <Screen>
-            <PageTitle title="PhotoAlign" />
-        </Screen>
+        <DarkTheme>
+            {source.kind === "draft" ? (
+                <DraftAlignment draftId={source.draftId} />
+            ) : (
+                <NewPhotoAlignment source={source} />
+            )}
+        </DarkTheme>
     )
 }

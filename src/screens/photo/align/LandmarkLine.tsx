@@ -1,0 +1,113 @@
+import { selectionAsync } from "expo-haptics"
+import { useMemo, type Dispatch, type ReactElement } from "react"
+import { PanResponder, StyleSheet, View } from "react-native"
+import { CAMERA_COLORS } from "../../../config/theme/camera"
+import { MIN_TOUCH_SIZE, SPACING } from "../../../config/theme/metrics"
+import { useTheme } from "../../../context/ThemeContext"
+import { LineLabel } from "../overlay/LineLabel"
+import { LANDMARK_LABELS, type AlignmentAction, type LandmarkName } from "./alignmentReducer"
+
+interface LandmarkLineProps {
+    name: LandmarkName
+    /** From the stage's top edge, or from its left edge for the center line. */
+    position: number
+    /** The position in the image, for screen readers. */
+    percentage: number
+    /** Points per image pixel. */
+    scale: number
+    isSelected: boolean
+    dispatch: Dispatch<AlignmentAction>
+}
+
+const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }]
+const LINE_WIDTH = 3
+
+/** The whole length of the line can be dragged. */
+export function LandmarkLine({
+    name,
+    position,
+    percentage,
+    scale,
+    isSelected,
+    dispatch,
+}: LandmarkLineProps): ReactElement {
+    const { colors } = useTheme()
+    const isVertical = name === "centerX"
+    const offset = position - MIN_TOUCH_SIZE / 2
+    const panResponder = useMemo(
+        () =>
+            PanResponder.create({
+                onStartShouldSetPanResponder: () => true,
+                onPanResponderTerminationRequest: () => false,
+                onPanResponderGrant() {
+                    void selectionAsync()
+                    dispatch({ type: "select", name })
+                },
+                onPanResponderMove: (_event, { dx, dy }) =>
+                    dispatch({
+                        type: "drag",
+                        name,
+                        distancePixels: (isVertical ? dx : dy) / scale,
+                    }),
+            }),
+        [dispatch, name, isVertical, scale],
+    )
+
+    return (
+        <View
+            accessible
+            role="slider"
+            aria-label={`${LANDMARK_LABELS[name]} line`}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={Math.round(percentage)}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+                dispatch({ type: "nudge", name, direction: actionName === "increment" ? 1 : -1 })
+            }
+            style={isVertical ? [styles.column, { left: offset }] : [styles.row, { top: offset }]}
+            {...panResponder.panHandlers}
+        >
+            <View
+                style={[
+                    styles.line,
+                    isVertical ? styles.verticalLine : styles.horizontalLine,
+                    isSelected
+                        ? { backgroundColor: colors.primary, borderColor: CAMERA_COLORS.halo }
+                        : styles.unselectedLine,
+                ]}
+            />
+            <LineLabel
+                label={LANDMARK_LABELS[name]}
+                icon={isVertical ? "left-right" : "up-down"}
+                isSelected={isSelected}
+            />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: {
+        position: "absolute",
+        left: 0,
+        right: 0,
+        height: MIN_TOUCH_SIZE,
+        flexDirection: "row",
+        alignItems: "center",
+        paddingLeft: SPACING.sm,
+    },
+    column: {
+        position: "absolute",
+        top: 0,
+        bottom: 0,
+        width: MIN_TOUCH_SIZE,
+        flexDirection: "row",
+        alignItems: "flex-end",
+        justifyContent: "center",
+        paddingBottom: SPACING.sm,
+    },
+    line: { position: "absolute", borderWidth: StyleSheet.hairlineWidth },
+    unselectedLine: { backgroundColor: CAMERA_COLORS.halo, borderColor: CAMERA_COLORS.white },
+    horizontalLine: { left: 0, right: 0, height: LINE_WIDTH },
+    verticalLine: { top: 0, bottom: 0, width: LINE_WIDTH },
+})

@@ -1,0 +1,47 @@
+import { moveLandmark } from "../../../domain/photo/framing"
+import type { Landmarks, Size } from "../../../domain/photo/geometry"
+
+export type LandmarkName = keyof Landmarks
+
+export const LANDMARK_LABELS: Record<LandmarkName, string> = {
+    crownY: "Top of head",
+    chinY: "Chin",
+    centerX: "Center",
+}
+
+/** One nudge, as a fraction of the head's height: about 0.01 in on the print. */
+const NUDGE_RATIO = 0.01
+
+interface AlignmentState {
+    image: Size
+    landmarks: Landmarks
+    selectedName: LandmarkName
+    /** The landmarks when the selected line was last touched. A drag is measured from them. */
+    dragOrigin: Landmarks
+}
+
+export type AlignmentAction =
+    | { type: "select"; name: LandmarkName }
+    | { type: "drag"; name: LandmarkName; distancePixels: number }
+    | { type: "nudge"; name: LandmarkName; direction: -1 | 1 }
+
+export function createAlignmentState(image: Size, landmarks: Landmarks): AlignmentState {
+    return { image, landmarks, selectedName: "crownY", dragOrigin: landmarks }
+}
+
+export function reduceAlignment(state: AlignmentState, action: AlignmentAction): AlignmentState {
+    const { image, landmarks, dragOrigin } = state
+    switch (action.type) {
+        case "select":
+            return { ...state, selectedName: action.name, dragOrigin: landmarks }
+        case "drag":
+            return {
+                ...state,
+                landmarks: moveLandmark(dragOrigin, action.name, action.distancePixels, image),
+            }
+        case "nudge": {
+            const distance = action.direction * (landmarks.chinY - landmarks.crownY) * NUDGE_RATIO
+            return { ...state, landmarks: moveLandmark(landmarks, action.name, distance, image) }
+        }
+    }
+}

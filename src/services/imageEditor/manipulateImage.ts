@@ -1,0 +1,26 @@
+import { ImageManipulator, type ImageResult, type SaveOptions } from "expo-image-manipulator"
+import type { RenderOptions } from "./ImageEditor"
+
+/** Writes a temporary file, and releases the native bitmaps without waiting for garbage collection. */
+export async function manipulateImage(
+    sourceUri: string,
+    { crop, width, rotationDegrees }: Omit<RenderOptions, "quality">,
+    saveOptions: SaveOptions,
+): Promise<ImageResult> {
+    const context = ImageManipulator.manipulate(sourceUri)
+    try {
+        if (crop) {
+            context.crop({ originX: crop.x, originY: crop.y, width: crop.size, height: crop.size })
+        }
+        if (width) context.resize({ width })
+        if (rotationDegrees) context.rotate(rotationDegrees)
+        const image = await context.renderAsync()
+        try {
+            return await image.saveAsync(saveOptions)
+        } finally {
+            image.release()
+        }
+    } finally {
+        context.release()
+    }
+}
