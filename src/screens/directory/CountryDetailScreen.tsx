@@ -1,11 +1,76 @@
-import type { ReactElement } from "react"
+import { useRef, type ReactElement } from "react"
+import type { ScrollView } from "react-native"
+import { Button } from "../../components/button/Button"
 import { PageTitle } from "../../components/layout/PageTitle"
+import { Row } from "../../components/layout/Row"
 import { Screen } from "../../components/layout/Screen"
+import { ScreenHeader } from "../../components/layout/ScreenHeader"
+import { Stack } from "../../components/layout/Stack"
+import { Text } from "../../components/typography/Text"
+import contacts from "../../data/contacts.json"
+import { getCountry } from "../../domain/countries"
+import { useFormats } from "../../hooks/useFormats"
+import { useReducedMotion } from "../../hooks/useReducedMotion"
+import type { DirectoryScreenProps } from "../../navigation/routes"
+import { EmergencyContacts } from "./EmergencyContacts"
+import { Flag } from "./Flag"
+import { RuleSummary } from "./RuleSummary"
+import { TripCheckSection } from "./TripCheckSection"
 
-export function CountryDetailScreen(): ReactElement {
+export function CountryDetailScreen({
+    route,
+}: DirectoryScreenProps<"CountryDetail">): ReactElement {
+    const country = getCountry(route.params.iso2)
+    const { formatDate } = useFormats()
+    const isMotionReduced = useReducedMotion()
+    const scrollRef = useRef<ScrollView>(null)
+    const summaryHeight = useRef(0)
+
+    function scrollToContacts(): void {
+        scrollRef.current?.scrollTo({ y: summaryHeight.current, animated: !isMotionReduced })
+    }
+
     return (
-        <Screen>
-            <PageTitle title="CountryDetail" />
+        <Screen
+            scrollRef={scrollRef}
+            header={
+                <ScreenHeader
+                    action={
+                        <Button
+                            variant="text"
+                            icon="phone"
+                            label="Emergency"
+                            accessibilityLabel="Show emergency contacts"
+                            onPress={scrollToContacts}
+                        />
+                    }
+                />
+            }
+        >
+            <Stack
+                gap="lg"
+                onLayout={({ nativeEvent }) => {
+                    summaryHeight.current = nativeEvent.layout.height
+                }}
+            >
+                <Stack>
+                    <Row gap="md">
+                        <Flag iso2={country.iso2} isLarge />
+                        <Stack fill>
+                            <PageTitle
+                                title={country.name}
+                                subtitle={country.isSchengen ? "Schengen area" : undefined}
+                            />
+                        </Stack>
+                    </Row>
+                    <RuleSummary country={country} />
+                </Stack>
+                <TripCheckSection country={country} />
+            </Stack>
+            <EmergencyContacts country={country} />
+            <Text variant="caption" color="secondaryText">
+                {`State Department data as of ${formatDate(country.sourceDate)}. Rules and numbers change, so confirm at ${contacts.officialSite} before you book.`}
+            </Text>
         </Screen>
     )
 }

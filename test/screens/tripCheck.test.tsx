@@ -1,0 +1,138 @@
+import { screen } from "@testing-library/react-native"
+import type { Profile } from "../../src/domain/profile"
+import { ProfileEditorScreen } from "../../src/screens/family/ProfileEditorScreen"
+import { QuizScreen } from "../../src/screens/prepare/quiz/QuizScreen"
+import { buildProfile } from "../builders/buildProfile"
+import { setAppState } from "../support/appState"
+import { openCountry } from "../support/directory"
+import { launchApp, openTab, pickDate, press, renderApp } from "../support/renderApp"
+
+const EXPIRING_PROFILE = buildProfile({ expiryDate: "2027-05-22" })
+
+/** Today is 2027-01-10. */
+async function planTrip(
+    countryName: string,
+    profiles: Profile[],
+    arrivalDate = "2027-03-10",
+    departureDate = "2027-03-20",
+) {
+    const services = await renderApp({ profiles })
+    await openTab("Directory")
+    await openCountry(countryName)
+    await pickDate(services, "Arrive", arrivalDate)
+    await pickDate(services, "Leave", departureDate)
+    return services
+}
+
+describe("each traveller's line", () => {
+    test("gives every family member a status", async () => {
+        const leo = buildProfile({ id: "leo", name: "Leo", expiryDate: "2027-09-22" })
+        await planTrip("Thailand", [EXPIRING_PROFILE, leo])
+        expect(screen.getByLabelText(/^Ana Lopez, Renew first/)).toBeOnTheScreen()
+        expect(screen.getByLabelText("Leo, Meets rule. 12 days to spare.")).toBeOnTheScreen()
+    })
+
+    test("warns when counting in days could change the result", async () => {
+        await planTrip("South Africa", [buildProfile({ expiryDate: "2027-04-20" })])
+        expect(screen.getByText(/No days to spare.*counts in days/)).toBeOnTheScreen()
+    })
+
+    test.each([
+        ["2027-04-01", "Routine service still fits"],
+        ["2027-03-10", "Expedited service still fits"],
+        ["2027-02-20", "Expedited with 1-3 day delivery still fits"],
+        ["2027-01-20", "Ask for an agency appointment"],
+    ])("an arrival on %s gives: %s", async (arrivalDate, expectedText) => {
+        await planTrip("Thailand", [EXPIRING_PROFILE], arrivalDate, arrivalDate)
+        expect(screen.getByText(expectedText)).toBeOnTheScreen()
+    })
+
+    test("a passport issued under 16 is applied for again in person", async () => {
+        const child = buildProfile({
+            dob: "2018-09-02",
+            issueDate: "2022-05-23",
+            expiryDate: "2027-05-22",
+        })
+        await planTrip("Thailand", [child])
+        expect(screen.getByText("Apply again in person by Jan 19, 2027")).toBeOnTheScreen()
+    })
+
+    test("a card holder is told about land and sea entry where the card is valid", async () => {
+        await planTrip("Mexico", [buildProfile({ passportType: "card" })])
+        expect(screen.getByLabelText(/Book needed.*land and sea/)).toBeOnTheScreen()
+    })
+
+    test("a card holder is told that the card is not valid elsewhere", async () => {
+        await planTrip("France", [buildProfile({ passportType: "card" })])
+        expect(screen.getByLabelText(/Book needed.*isn’t valid for this trip/)).toBeOnTheScreen()
+    })
+
+    test("a rule without a number asks the user to read it", async () => {
+        await planTrip("Saudi Arabia", [buildProfile()])
+        expect(screen.getByLabelText(/^Ana Lopez, Read the rule/)).toBeOnTheScreen()
+    })
+
+    test("Renew first opens that person's quiz with the travel window", async () => {
+        await planTrip("Thailand", [EXPIRING_PROFILE])
+        await press(/^Ana Lopez, Renew first/)
+        expect(screen.UNSAFE_getByType(QuizScreen).props.route.params).toEqual({
+            profileId: "ana",
+            travelWindow: "6_to_10_weeks",
+        })
+    })
+})
+
+describe("with no family members", () => {
+    test("the required expiry date is shown", async () => {
+        await planTrip("Thailand", [])
+        expect(screen.getByText("Sep 10, 2027")).toBeOnTheScreen()
+    })
+
+    test("Add a traveller opens an empty profile editor", async () => {
+        await planTrip("Thailand", [])
+        await press(/^Add a traveller/)
+        expect(screen.UNSAFE_getByType(ProfileEditorScreen).props.route.params).toEqual({})
+    })
+})
+
+describe("the trip dates", () => {
+    test("apply to the next country", async () => {
+        await planTrip("Thailand", [])
+        await press("Go back")
+        await openCountry("France")
+        expect(screen.getByText("Jun 20, 2027")).toBeOnTheScreen()
+    })
+
+    test("can be cleared", async () => {
+        await planTrip("Thailand", [])
+        await press("Clear dates")
+        expect(screen.getAllByText("Choose date")).toHaveLength(2)
+    })
+
+    test("are not kept after a restart", async () => {
+        await launchApp(await planTrip("Thailand", []))
+        await openTab("Directory")
+        await openCountry("Thailand")
+        expect(screen.getAllByText("Choose date")).toHaveLength(2)
+    })
+
+    test("an arrival after the departure replaces the results with an error", async () => {
+        const services = await planTrip("Thailand", [buildProfile()])
+        await pickDate(services, "Arrive", "2027-03-21")
+        expect(screen.getByText(/before you arrive/)).toBeOnTheScreen()
+        expect(screen.queryByText("Meets rule")).toBeNull()
+    })
+
+    test("an arrival that passes while the app is open gets an error", async () => {
+        const services = await planTrip("Thailand", [], "2027-01-10")
+        await setAppState("background")
+        services.clock.setTime("2027-01-11T08:00")
+        await setAppState("active")
+        expect(screen.getByText(/That day has passed/)).toBeOnTheScreen()
+    })
+})
+
+test("the trip check says that it does not cover visas", async () => {
+    await planTrip("Thailand", [])
+    expect(screen.getByText(/passport validity only, not visas/)).toBeOnTheScreen()
+})
