@@ -24,6 +24,7 @@ export default defineConfig<SceneOptions>({
     },
     projects: [
         { name: "browser", testMatch: "**/*.spec.ts" },
+        { name: "bench", testDir: "bench", testMatch: "*.bench.ts" },
         { name: "accessibility", testMatch: SCENES, use: { sceneAction: "audit" } },
         { name: "light", testMatch: SCENES, use: { deviceScaleFactor: 2 } },
         { name: "dark", testMatch: SCENES, use: { deviceScaleFactor: 2, colorScheme: "dark" } },
@@ -35,11 +36,11 @@ export default defineConfig<SceneOptions>({
         { name: "large-text", testMatch: SCENES, use: { textScale: 2 } },
     ],
     webServer: {
-        command: `npm run dev -- --port ${port}`,
+        // A production build of the preview loads several times faster than the dev server's bundle.
+        command: `expo export dev --platform web && expo serve dev --port ${port}`,
         url: baseURL,
         reuseExistingServer: !process.env.CI,
-        timeout: 180_000,
-        // Keeps the Expo CLI from downloading React Native DevTools.
-        env: { EXPO_UNSTABLE_HEADLESS: "1" },
+        timeout: 600_000,
+        env: { EXPO_OFFLINE: "1" },
     },
 })

@@ -89,6 +89,14 @@ export const FAMILY_SCENARIOS: Record<string, Scenario> = {
         description: "An expired book and a card-only holder",
         seed: (services) => seedPeople(services, { rosa: ROSA, sam: SAM }),
     },
+    "people-5": {
+        description: "5 people",
+        seed: (services) => seedPeople(services, createRelatives(5)),
+    },
+    "people-50": {
+        description: "50 people",
+        seed: (services) => seedPeople(services, createRelatives(50)),
+    },
     "full-list": {
         description: `${MAX_PROFILE_COUNT} people (use alone)`,
         seed: (services) => seedPeople(services, createRelatives(MAX_PROFILE_COUNT)),

@@ -11,13 +11,13 @@ export function FamilyIllustration(): ReactElement {
             <Circle cx={120} cy={100} r={96} fill={colors.primaryContainer} />
             <PassportShape
                 transform="translate(66 110) rotate(-18) scale(1.05)"
-                coverColor={colors.background}
-                detailColor={colors.primary}
+                coverColor={colors.inputBorder}
+                detailColor={colors.background}
             />
             <PassportShape
                 transform="translate(174 110) rotate(18) scale(1.05)"
-                coverColor={colors.background}
-                detailColor={colors.primary}
+                coverColor={colors.inputBorder}
+                detailColor={colors.background}
             />
             <PassportShape
                 transform="translate(120 98) scale(1.4)"
