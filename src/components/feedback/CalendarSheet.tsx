@@ -12,6 +12,7 @@ import { BottomSheet } from "../layout/BottomSheet"
 import { Stack } from "../layout/Stack"
 import { Text } from "../typography/Text"
 import { CalendarIllustration } from "./CalendarIllustration"
+import { EmptyState } from "./EmptyState"
 import { Notice } from "./Notice"
 
 interface CalendarSheetProps {
@@ -44,8 +45,8 @@ export function CalendarSheet({ profiles, onClose }: CalendarSheetProps): ReactE
     if (events.length === 0) {
         return (
             <BottomSheet title={TITLE} onClose={onClose}>
-                <Notice
-                    icon="calendar-xmark"
+                <EmptyState
+                    illustration={<CalendarIllustration />}
                     title="No dates ahead"
                     message="Once you’ve saved a passport that hasn’t expired, you can add its dates here."
                 />
@@ -78,7 +79,7 @@ export function CalendarSheet({ profiles, onClose }: CalendarSheetProps): ReactE
                     <Stack align="center">
                         <CalendarIllustration />
                         <Text color="secondaryText" align="center">
-                            Your calendar will still remind you after you change phones.
+                            A passport outlasts a phone. Keep its dates in your calendar too.
                         </Text>
                     </Stack>
                 )}
@@ -91,7 +92,7 @@ export function CalendarSheet({ profiles, onClose }: CalendarSheetProps): ReactE
                     <ListRow
                         icon="cloud"
                         title="Your calendar may sync online"
-                        detail="The file has names, reminder dates and expiry dates. No birth dates or passport digits."
+                        detail="It gets names and these dates, but no birth dates or passport digits."
                         hasDivider={false}
                     />
                 </View>
