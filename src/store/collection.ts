@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import type { KeyValueStorage } from "../services/Services"
 
 const FORMAT_VERSION = 1
-const documentSchema = v.object({ version: v.number(), data: v.unknown() })
+const newerDocumentSchema = v.object({ version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION)) })
 
 export type LoadFailure = "read_error" | "corrupt" | "newer_version"
 
@@ -20,7 +20,8 @@ export interface Collection<Data> {
     load: () => Promise<void>
     /**
      * Writes the result of `transform` to storage, then to memory. Rejects, leaving both unchanged,
-     * when the write fails or the collection is not loaded. Returning the input skips the write.
+     * when the write fails, the result violates the schema or the collection is not loaded.
+     * Returning the input skips the write.
      */
     update: (transform: (data: Data) => Data) => Promise<void>
     /** Deletes the stored document, including an unreadable one. */
@@ -38,6 +39,7 @@ export function createCollection<Data>(
     { name, schema, initialData }: CollectionDefinition<Data>,
 ): Collection<Data> {
     const storageKey = `renewby.${name}`
+    const documentSchema = v.object({ version: v.literal(FORMAT_VERSION), data: schema })
     const mutex = new Mutex()
     const store = createStore<CollectionState<Data>>(() => ({
         status: "loading",
@@ -47,9 +49,10 @@ export function createCollection<Data>(
     function parseDocument(text: string | null): CollectionState<Data> {
         if (text === null) return { status: "ready", data: initialData }
         try {
-            const { version, data } = v.parse(documentSchema, JSON.parse(text))
-            if (version > FORMAT_VERSION) return { status: "newer_version", data: initialData }
-            return { status: "ready", data: v.parse(schema, data) }
+            const document: unknown = JSON.parse(text)
+            return v.is(newerDocumentSchema, document)
+                ? { status: "newer_version", data: initialData }
+                : { status: "ready", data: v.parse(documentSchema, document).data }
         } catch {
             return { status: "corrupt", data: initialData }
         }
@@ -67,7 +70,10 @@ export function createCollection<Data>(
         }
         const data = transform(previousData)
         if (data === previousData) return
-        await storage.setItem(storageKey, JSON.stringify({ version: FORMAT_VERSION, data }))
+        const text = JSON.stringify({ version: FORMAT_VERSION, data })
+        // One invalid value, such as NaN, would make the whole collection unreadable at next launch.
+        v.assert(documentSchema, JSON.parse(text))
+        await storage.setItem(storageKey, text)
         store.setState({ data })
     }
 

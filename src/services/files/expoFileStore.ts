@@ -2,6 +2,7 @@ import { Directory, File, Paths } from "expo-file-system"
 import type { FileStore } from "./FileStore"
 
 const EXPORT_DIRECTORY_NAME = "Exports"
+/** The last three are the cache directories of expo-camera, -image-picker and -image-manipulator. */
 const TEMPORARY_DIRECTORY_NAMES = [
     EXPORT_DIRECTORY_NAME,
     "Camera",
@@ -42,8 +43,18 @@ export const expoFileStore: FileStore = {
     },
     deleteTemporaryFile: (uri) => deleteIfPresent(new File(uri)),
     clearTemporaryFiles() {
+        const errors: unknown[] = []
         for (const name of TEMPORARY_DIRECTORY_NAMES) {
-            deleteIfPresent(new Directory(Paths.cache, name))
+            try {
+                deleteIfPresent(new Directory(Paths.cache, name))
+            } catch (error) {
+                errors.push(error)
+            }
+        }
+        if (errors.length > 0) {
+            throw new Error(`Cannot delete ${errors.length} of the temporary directories`, {
+                cause: errors,
+            })
         }
     },
 }
