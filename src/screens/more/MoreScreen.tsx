@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
+import { CommonActions, useNavigation } from "@react-navigation/native"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
 import { ListRow } from "../../components/cards/ListRow"
@@ -6,17 +6,28 @@ import { StateSheet } from "../../components/form/StateSheet"
 import { PageTitle } from "../../components/layout/PageTitle"
 import { Screen } from "../../components/layout/Screen"
 import { Section } from "../../components/layout/Section"
+import { Text } from "../../components/typography/Text"
+import { useToast } from "../../context/ToastContext"
 import { findState } from "../../domain/states"
 import { useNotificationPermission } from "../../hooks/useNotificationPermission"
 import { useSetting } from "../../hooks/useStoredData"
 import { AppearanceControl } from "./AppearanceControl"
+import { DeleteAllDataSheet } from "./DeleteAllDataSheet"
 
 export function MoreScreen(): ReactElement {
     const navigation = useNavigation()
+    const showToast = useToast()
     const stateCode = useSetting("stateCode")
     const { permission } = useNotificationPermission()
-    const [openSheet, setOpenSheet] = useState<"state" | null>(null)
+    const [openSheet, setOpenSheet] = useState<"state" | "delete" | null>(null)
     const areNotificationsOff = permission === "denied" || permission === "undetermined"
+
+    function handleDeleted(): void {
+        setOpenSheet(null)
+        showToast("All data deleted")
+        // A reset remounts every tab, which also discards searches and trip dates held in memory.
+        navigation.dispatch(CommonActions.reset({ routes: [{ name: "Family" }] }))
+    }
 
     return (
         <Screen>
@@ -51,6 +62,35 @@ export function MoreScreen(): ReactElement {
             <Section title="Appearance">
                 <AppearanceControl />
             </Section>
+            <Section title="Privacy and data">
+                <ListRow
+                    icon="lock"
+                    title="Privacy"
+                    detail="Everything stays on this phone"
+                    onPress={() => navigation.navigate("Privacy")}
+                />
+                <ListRow
+                    icon="circle-info"
+                    title="About RenewBy"
+                    detail="Disclaimer and data versions"
+                    onPress={() => navigation.navigate("About")}
+                />
+                <ListRow
+                    icon="trash-can"
+                    tone="error"
+                    title="Delete all data"
+                    trailing={null}
+                    hasDivider={false}
+                    onPress={() => setOpenSheet("delete")}
+                />
+            </Section>
+            <Text variant="caption" color="secondaryText" align="center">
+                RenewBy isn’t affiliated with the U.S. government. The State Department is the
+                official source.
+            </Text>
+            {openSheet === "delete" && (
+                <DeleteAllDataSheet onDeleted={handleDeleted} onClose={() => setOpenSheet(null)} />
+            )}
             {openSheet === "state" && <StateSheet onClose={() => setOpenSheet(null)} />}
         </Screen>
     )
