@@ -1,11 +1,16 @@
 import type { ReactElement } from "react"
-import { PageTitle } from "../../components/layout/PageTitle"
-import { Screen } from "../../components/layout/Screen"
+import type { RootScreenProps } from "../../navigation/routes"
+import { SituationGuide } from "./guide/SituationGuide"
+import { SituationQuestion } from "./guide/SituationQuestion"
 
-export function ConsentGuideScreen(): ReactElement {
+export function ConsentGuideScreen({
+    navigation,
+    route,
+}: RootScreenProps<"ConsentGuide">): ReactElement {
+    if (route.params.situation) return <SituationGuide situation={route.params.situation} />
     return (
-        <Screen>
-            <PageTitle title="ConsentGuide" />
-        </Screen>
+        <SituationQuestion
+            onSelect={(situation) => navigation.push("ConsentGuide", { situation })}
+        />
     )
 }

@@ -1,0 +1,57 @@
+import { valibotResolver } from "@hookform/resolvers/valibot"
+import { useEffect, useState } from "react"
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form"
+import { createLetterSchema } from "../../../domain/consent/letterSchema"
+import { groupByAge, prefillLetter, type Household } from "../../../domain/consent/prefill"
+import {
+    omitSecondParent,
+    type ConsentTemplate,
+    type LetterValues,
+} from "../../../domain/consent/templates"
+import { useToday } from "../../../hooks/useClock"
+import { useProfiles } from "../../../hooks/useStoredData"
+
+export interface LetterDraft {
+    form: UseFormReturn<LetterValues>
+    /** Lists the second parent's fields only while `hasSecondParent` is true. */
+    template: ConsentTemplate
+    household: Household
+    values: LetterValues
+    hasSecondParent: boolean
+    setHasSecondParent: (hasSecondParent: boolean) => void
+}
+
+/** Holds the state of one letter in memory. Nothing is written to storage. */
+export function useLetterDraft(
+    fullTemplate: ConsentTemplate,
+    profileId: string | undefined,
+): LetterDraft {
+    const household = groupByAge(useProfiles(), useToday())
+    const [prefill] = useState(() => prefillLetter(fullTemplate, household, profileId))
+    const [hasSecondParent, setHasSecondParent] = useState(prefill.hasSecondParent)
+    const template = hasSecondParent ? fullTemplate : omitSecondParent(fullTemplate)
+    const form = useForm({
+        defaultValues: prefill.values,
+        resolver: valibotResolver(createLetterSchema(template)),
+        // With the default mode, the resolver skips cross-field checks until every field is valid.
+        criteriaMode: "all",
+    })
+    const { control, trigger, formState } = form
+    const { isSubmitted } = formState
+    const values = useWatch({ control, compute: (formValues: LetterValues) => formValues })
+
+    // A change to one field can cause or resolve the error of another.
+    useEffect(() => {
+        if (isSubmitted) void trigger()
+        else if (values.returnDate !== "") void trigger("returnDate")
+    }, [values, isSubmitted, trigger])
+
+    return {
+        form,
+        template,
+        household,
+        values,
+        hasSecondParent,
+        setHasSecondParent,
+    }
+}
