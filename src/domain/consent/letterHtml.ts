@@ -13,10 +13,11 @@ section { break-inside: avoid; }
 .row > * { flex: 2; min-width: 0; }
 .row > :first-child { flex: 3; }
 .line { margin-top: 26pt; padding-top: 2pt; border-top: 0.75pt solid; font-size: 8.5pt; }
+.signer .line { margin-top: 32pt; }
 .signer p { margin: 3pt 0 0; }
-.notary { display: flex; align-items: center; gap: 20pt; margin-top: 24pt; padding: 12pt 14pt; border: 0.75pt solid; }
+.notary { display: flex; gap: 20pt; margin-top: 24pt; padding: 12pt 14pt; border: 0.75pt solid; }
 .certificate { flex: 1; }
-.seal { width: 120pt; border: 0.75pt dashed #555; border-radius: 50%; color: #555; font-size: 8.5pt; line-height: 120pt; text-align: center; }
+.seal { width: 160pt; padding-left: 8pt; border-left: 0.75pt dashed #555; font-size: 8.5pt; }
 `
 
 function escapeHtml(text: string): string {
