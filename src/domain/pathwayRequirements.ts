@@ -1,6 +1,6 @@
-import { getVenue, type Venue } from "./pathwayText"
 import type { QuizResult } from "./quizSession"
 import { ROUTE_LABELS } from "./route"
+import { getSubmissionMethod, type SubmissionMethod } from "./submission"
 
 export interface Requirement {
     kind: "form" | "passport" | "evidence" | "identity" | "parents" | "photo" | "trip" | "payment"
@@ -56,7 +56,7 @@ const APPOINTMENT_REQUIREMENT: Requirement = {
     detail: "Printed, with the appointment confirmation",
 }
 
-const PAYMENT_TEXT: Record<Venue, Omit<Requirement, "kind">> = {
+const PAYMENT_TEXT: Record<SubmissionMethod, Omit<Requirement, "kind">> = {
     online: { title: "A credit or debit card", detail: "Checks aren’t accepted online" },
     mail: { title: "A check or money order", detail: "To “U.S. Department of State”" },
     facility: { title: "Two payments", detail: "A check for the passport, and the facility’s fee" },
@@ -109,22 +109,22 @@ function listDocumentRequirements(result: QuizResult): Requirement[] {
 }
 
 function getPaymentText(result: QuizResult): Omit<Requirement, "kind"> {
-    const venue = getVenue(result)
-    if (result.route !== "ds5504") return PAYMENT_TEXT[venue]
+    const submission = getSubmissionMethod(result.route, result.answers)
+    if (result.route !== "ds5504") return PAYMENT_TEXT[submission]
     if (result.answers.dataChange === "printing_error") {
         return { title: "No fee", detail: "Correcting an error is free" }
     }
     // An agency always charges for expedited service.
-    if (venue === "agency") return PAYMENT_TEXT.agency
+    if (submission === "agency") return PAYMENT_TEXT.agency
     return { title: "No application fee", detail: "Only faster service costs extra" }
 }
 
 /** Summarizes what the applicant has to gather. The packing checklist has the full detail. */
 export function listRequirements(result: QuizResult): Requirement[] {
-    const venue = getVenue(result)
+    const submission = getSubmissionMethod(result.route, result.answers)
     return [
         ...listDocumentRequirements(result),
-        ...(venue === "agency" ? [APPOINTMENT_REQUIREMENT] : []),
+        ...(submission === "agency" ? [APPOINTMENT_REQUIREMENT] : []),
         { kind: "payment", ...getPaymentText(result) },
     ]
 }

@@ -1,8 +1,9 @@
 import contacts from "../data/contacts.json"
-import { listNotices, type PathwayNotice, type PathwayReason } from "./pathway"
+import type { PathwayNotice, PathwayReason } from "./pathway"
 import { formatWorstCase } from "./processingTime"
 import type { QuizResult } from "./quizSession"
 import { ROUTE_LABELS, type Route } from "./route"
+import { getSubmissionMethod } from "./submission"
 
 export const REASON_TEXT: Record<PathwayReason, string> = {
     first_passport: "A first passport is always applied for in person.",
@@ -78,22 +79,6 @@ export function getNoticeText(
     return texts[notice]
 }
 
-/** Where the application goes. Urgent travel and residence abroad override the route's own. */
-export type Venue = "online" | "mail" | "facility" | "agency" | "embassy"
-
-const ROUTE_VENUES: Record<Route, Venue> = {
-    opr: "online",
-    ds82: "mail",
-    ds5504: "mail",
-    ds11: "facility",
-}
-
-export function getVenue({ answers, route }: QuizResult): Venue {
-    const notices = listNotices(answers, route)
-    if (notices.includes("abroad")) return "embassy"
-    return notices.includes("urgent_travel") ? "agency" : ROUTE_VENUES[route]
-}
-
 export function getHeadline(result: QuizResult): { title: string; summary: string } {
     const { title } = ROUTE_LABELS[result.route]
     const headlines = {
@@ -109,5 +94,5 @@ export function getHeadline(result: QuizResult): { title: string; summary: strin
             summary: "Applications from abroad start there.",
         },
     }
-    return headlines[getVenue(result)]
+    return headlines[getSubmissionMethod(result.route, result.answers)]
 }

@@ -11,11 +11,11 @@ import { useStores } from "../../../context/StoresContext"
 import { useToast } from "../../../context/ToastContext"
 import contacts from "../../../data/contacts.json"
 import { listNotices } from "../../../domain/pathway"
-import { getVenue } from "../../../domain/pathwayText"
 import { getFirstName, type Profile } from "../../../domain/profile"
 import type { AnswerValue, QuestionId, QuizAnswers } from "../../../domain/quizAnswers"
 import { listMissingDetails } from "../../../domain/quizFlow"
 import { createQuizResult, listOfferedRoutes } from "../../../domain/quizSession"
+import { getSubmissionMethod } from "../../../domain/submission"
 import { useReducedMotion } from "../../../hooks/useReducedMotion"
 import { useSave } from "../../../hooks/useSave"
 import { useProfile } from "../../../hooks/useStoredData"
@@ -48,7 +48,7 @@ export function QuizResultScreen({
     const detailsOffset = useRef(0)
     const { answers, route } = result
     const detailIds = listMissingDetails(params.answers)
-    const venue = getVenue(result)
+    const submission = getSubmissionMethod(route, answers)
     // A notice that a detail adds goes below the controls, so that they do not move under a finger.
     const notices = listNotices(answers, route)
     const initialNotices = listNotices(params.answers, route)
@@ -119,7 +119,7 @@ export function QuizResultScreen({
                 </Stack>
             )}
             <RequirementList result={result} profileId={profileId} />
-            {venue !== "agency" && venue !== "embassy" && <WaitTimes route={route} />}
+            {submission !== "agency" && submission !== "embassy" && <WaitTimes route={route} />}
             <Section title="Based on">
                 <Card>
                     <AnswerList answers={answers} />

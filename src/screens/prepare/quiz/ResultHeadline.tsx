@@ -4,10 +4,11 @@ import { Card } from "../../../components/cards/Card"
 import { Stack } from "../../../components/layout/Stack"
 import { Text } from "../../../components/typography/Text"
 import { SPACING } from "../../../config/theme/metrics"
-import { getHeadline, getVenue } from "../../../domain/pathwayText"
+import { getHeadline } from "../../../domain/pathwayText"
 import type { QuizResult } from "../../../domain/quizSession"
 import { ROUTE_LABELS } from "../../../domain/route"
-import { VenueIllustration } from "./VenueIllustration"
+import { getSubmissionMethod } from "../../../domain/submission"
+import { SubmissionIllustration } from "./SubmissionIllustration"
 
 interface ResultHeadlineProps {
     result: QuizResult
@@ -18,7 +19,9 @@ export function ResultHeadline({ result }: ResultHeadlineProps): ReactElement {
     const { formName } = ROUTE_LABELS[result.route]
     return (
         <Card tone="primary" style={styles.card}>
-            <VenueIllustration venue={getVenue(result)} />
+            <SubmissionIllustration
+                submission={getSubmissionMethod(result.route, result.answers)}
+            />
             <Stack gap="xs" aria-live="polite" style={styles.text}>
                 <Text variant="title" role="heading" align="center" maxFontSizeMultiplier={1.5}>
                     {title}

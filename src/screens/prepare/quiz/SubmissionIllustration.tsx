@@ -3,13 +3,13 @@ import { Circle, G, Path, Rect } from "react-native-svg"
 import { Illustration } from "../../../components/feedback/Illustration"
 import { PassportShape } from "../../../components/feedback/PassportShape"
 import { useTheme } from "../../../context/ThemeContext"
-import type { Venue } from "../../../domain/pathwayText"
+import type { SubmissionMethod } from "../../../domain/submission"
 
-interface VenueIllustrationProps {
-    venue: Venue
+interface SubmissionIllustrationProps {
+    submission: SubmissionMethod
 }
 
-const LABELS: Record<Venue, string> = {
+const LABELS: Record<SubmissionMethod, string> = {
     online: "A passport beside a laptop",
     mail: "A passport beside an envelope",
     facility: "A passport beside a post office",
@@ -17,9 +17,9 @@ const LABELS: Record<Venue, string> = {
     embassy: "A passport beside a globe",
 }
 
-export function VenueIllustration({ venue }: VenueIllustrationProps): ReactElement {
+export function SubmissionIllustration({ submission }: SubmissionIllustrationProps): ReactElement {
     const { colors } = useTheme()
-    const drawings: Record<Venue, ReactElement> = {
+    const drawings: Record<SubmissionMethod, ReactElement> = {
         online: (
             <>
                 <Rect x={48} y={20} width={108} height={72} rx={7} />
@@ -70,7 +70,7 @@ export function VenueIllustration({ venue }: VenueIllustrationProps): ReactEleme
     }
 
     return (
-        <Illustration label={LABELS[venue]} viewBoxWidth={220} viewBoxHeight={116}>
+        <Illustration label={LABELS[submission]} viewBoxWidth={220} viewBoxHeight={116}>
             <G
                 fill={colors.background}
                 stroke={colors.primary}
@@ -78,7 +78,7 @@ export function VenueIllustration({ venue }: VenueIllustrationProps): ReactEleme
                 strokeLinecap="round"
                 strokeLinejoin="round"
             >
-                {drawings[venue]}
+                {drawings[submission]}
             </G>
             <PassportShape
                 transform="translate(166 78) rotate(9) scale(.76)"
