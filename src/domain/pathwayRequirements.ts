@@ -1,3 +1,4 @@
+import { isFreeCorrection } from "./fees"
 import type { QuizResult } from "./quizSession"
 import { ROUTE_LABELS } from "./route"
 import { getSubmissionMethod, type SubmissionMethod } from "./submission"
@@ -59,7 +60,7 @@ const APPOINTMENT_REQUIREMENT: Requirement = {
 const PAYMENT_TEXT: Record<SubmissionMethod, Omit<Requirement, "kind">> = {
     online: { title: "A credit or debit card", detail: "Checks aren’t accepted online" },
     mail: { title: "A check or money order", detail: "To “U.S. Department of State”" },
-    facility: { title: "Two payments", detail: "A check for the passport, and the facility’s fee" },
+    facility: { title: "Two payments", detail: "A check, and a separate facility fee" },
     agency: { title: "A credit or debit card", detail: "Agencies don’t take checks" },
     embassy: { title: "Payment", detail: "The embassy tells you how to pay" },
 }
@@ -111,7 +112,7 @@ function listDocumentRequirements(result: QuizResult): Requirement[] {
 function getPaymentText(result: QuizResult): Omit<Requirement, "kind"> {
     const submission = getSubmissionMethod(result.route, result.answers)
     if (result.route !== "ds5504") return PAYMENT_TEXT[submission]
-    if (result.answers.dataChange === "printing_error") {
+    if (isFreeCorrection(result.route, result.answers)) {
         return { title: "No fee", detail: "Correcting an error is free" }
     }
     // An agency always charges for expedited service.

@@ -1,8 +1,9 @@
 import contacts from "../data/contacts.json"
+import { isFreeCorrection } from "./fees"
 import type { PathwayNotice, PathwayReason } from "./pathway"
 import { formatWorstCase } from "./processingTime"
 import type { QuizResult } from "./quizSession"
-import { ROUTE_LABELS, type Route } from "./route"
+import { ROUTE_LABELS } from "./route"
 import { getSubmissionMethod } from "./submission"
 
 export const REASON_TEXT: Record<PathwayReason, string> = {
@@ -26,13 +27,24 @@ export const REASON_TEXT: Record<PathwayReason, string> = {
     online_travel: "Online renewal needs 6 weeks without travel abroad.",
 }
 
+/** Non-breaking hyphens keep the number on one line. */
+const PHONE_NUMBER = contacts.phones.passportCenter.displayNumber.replace(/-/g, "\u2011")
+
 /** The notices that are plain text. The others have a card with contacts. */
 export type TextNotice = Exclude<PathwayNotice, "abroad" | "urgent_travel">
 
 export function getNoticeText(
     notice: TextNotice,
-    route: Route,
+    { route, answers }: QuizResult,
 ): { title: string; message: string } {
+    const isAboutSpeed = notice === "expedite_needed" || notice === "routine_may_be_late"
+    if (isAboutSpeed && isFreeCorrection(route, answers)) {
+        return {
+            title: "The correction may miss the trip",
+            message: `There’s no expedite fee for an error. Call ${PHONE_NUMBER} about your travel date before you mail it.`,
+        }
+    }
+
     const routineTime = formatWorstCase({ route, speed: "standard", fastReturn: false })
     const fastestTime = formatWorstCase({ route, speed: "expedited", fastReturn: true })
     const texts = {
@@ -42,7 +54,7 @@ export function getNoticeText(
         },
         expedite_needed: {
             title: "Ask for expedited service",
-            message: `Add 1-3 day delivery too. Even then it can take ${fastestTime}, so call ${contacts.phones.passportCenter.displayNumber} if the trip gets close.`,
+            message: `Add 1-3 day delivery too. Even then it can take ${fastestTime}, so call ${PHONE_NUMBER} if the trip gets close.`,
         },
         routine_may_be_late: {
             title: "Routine service may miss the trip",

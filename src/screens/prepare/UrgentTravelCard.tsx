@@ -21,7 +21,7 @@ export function UrgentTravelCard(): ReactElement {
             <View>
                 <CopyRow
                     address={contacts.officialSite}
-                    detail="Book here. Already applied? Call instead."
+                    detail="Book here, or call if you’ve applied"
                     icon="calendar-check"
                     hasDivider={false}
                 />

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
         borderWidth: 1.5,
         borderRadius: RADIUS.field,
     },
-    halfWidth: { minWidth: "48%" },
+    halfWidth: { flexBasis: "45%" },
 })

@@ -6,6 +6,7 @@ import { Text } from "../../../components/typography/Text"
 import { SPACING } from "../../../config/theme/metrics"
 import type { AnswerValue, QuestionId, QuizAnswers } from "../../../domain/quizAnswers"
 import { useEntranceProgress } from "../../../hooks/useEntranceProgress"
+import { PhotoPageIllustration } from "./PhotoPageIllustration"
 import { listOptions, QUESTIONS } from "./questions"
 
 interface QuestionViewProps {
@@ -51,6 +52,7 @@ export function QuestionView({
                     />
                 ))}
             </Stack>
+            <PhotoPageIllustration questionId={questionId} />
         </Animated.View>
     )
 }

@@ -10,12 +10,10 @@ import { Text } from "../../../components/typography/Text"
 import { useStores } from "../../../context/StoresContext"
 import { useToast } from "../../../context/ToastContext"
 import contacts from "../../../data/contacts.json"
-import { listNotices } from "../../../domain/pathway"
 import { getFirstName, type Profile } from "../../../domain/profile"
 import type { AnswerValue, QuestionId, QuizAnswers } from "../../../domain/quizAnswers"
 import { listMissingDetails } from "../../../domain/quizFlow"
 import { createQuizResult, listOfferedRoutes } from "../../../domain/quizSession"
-import { getSubmissionMethod } from "../../../domain/submission"
 import { useReducedMotion } from "../../../hooks/useReducedMotion"
 import { useSave } from "../../../hooks/useSave"
 import { useProfile } from "../../../hooks/useStoredData"
@@ -23,6 +21,7 @@ import type { RootScreenProps } from "../../../navigation/routes"
 import { saveQuizResult } from "../../../store/saveQuizResult"
 import { AnswerList } from "./AnswerList"
 import { DetailControl } from "./DetailControl"
+import { isRedirected, isRedirectionFinal, splitNotices } from "./noticeLayout"
 import { ReasonList } from "./ReasonList"
 import { RequirementList } from "./RequirementList"
 import { ResultHeadline } from "./ResultHeadline"
@@ -48,21 +47,22 @@ export function QuizResultScreen({
     const detailsOffset = useRef(0)
     const { answers, route } = result
     const detailIds = listMissingDetails(params.answers)
-    const submission = getSubmissionMethod(route, answers)
-    // A notice that a detail adds goes below the controls, so that they do not move under a finger.
-    const notices = listNotices(answers, route)
-    const initialNotices = listNotices(params.answers, route)
-    const leadingNotices = notices.filter((notice) => initialNotices.includes(notice))
-    const addedNotices = notices.filter((notice) => !initialNotices.includes(notice))
+    const { leadingNotices, addedNotices } = splitNotices(params.answers, result)
+
+    function scrollTo(y: number): void {
+        scrollRef.current?.scrollTo({ y, animated: !isReducedMotion })
+    }
 
     function selectDetail(id: QuestionId, value: AnswerValue): void {
-        setResult(createQuizResult({ ...answers, [id]: value }))
+        const nextResult = createQuizResult({ ...answers, [id]: value })
+        setResult(nextResult)
+        if (isRedirectionFinal(nextResult)) scrollTo(0)
     }
 
     async function openFees(): Promise<void> {
         if (listMissingDetails(answers).length > 0) {
             setIsErrorShown(true)
-            scrollRef.current?.scrollTo({ y: detailsOffset.current, animated: !isReducedMotion })
+            scrollTo(detailsOffset.current)
             AccessibilityInfo.announceForAccessibility("Answer the last details to continue.")
         } else if (await saveResult()) {
             navigation.navigate("Fees", { profileId })
@@ -92,7 +92,7 @@ export function QuizResultScreen({
             {listOfferedRoutes(answers).length > 1 && (
                 <RouteChoice route={route} onChange={(route) => setResult({ answers, route })} />
             )}
-            <ResultNotices notices={leadingNotices} route={route} />
+            <ResultNotices notices={leadingNotices} result={result} />
             <ReasonList answers={answers} />
             {detailIds.length > 0 && (
                 <Stack
@@ -115,11 +115,11 @@ export function QuizResultScreen({
                             onSelect={(value) => selectDetail(id, value)}
                         />
                     ))}
-                    <ResultNotices notices={addedNotices} route={route} />
+                    <ResultNotices notices={addedNotices} result={result} />
                 </Stack>
             )}
             <RequirementList result={result} profileId={profileId} />
-            {submission !== "agency" && submission !== "embassy" && <WaitTimes route={route} />}
+            {!isRedirected(result) && <WaitTimes route={route} />}
             <Section title="Based on">
                 <Card>
                     <AnswerList answers={answers} />

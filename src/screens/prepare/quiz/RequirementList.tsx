@@ -38,7 +38,7 @@ export function RequirementList({ result, profileId }: RequirementListProps): Re
                 <ListRow
                     icon="file-signature"
                     title="Minor consent"
-                    detail="See which form you need if a parent can’t come"
+                    detail="Forms and travel letters for a child"
                     onPress={() => navigation.navigate("Consent", { profileId })}
                 />
             )}

@@ -5,13 +5,13 @@ import type { IconName } from "../../../components/typography/Icon"
 import type { Tone } from "../../../config/theme/colors"
 import type { PathwayNotice } from "../../../domain/pathway"
 import { getNoticeText, type TextNotice } from "../../../domain/pathwayText"
-import type { Route } from "../../../domain/route"
+import type { QuizResult } from "../../../domain/quizSession"
 import { AbroadCard } from "../AbroadCard"
 import { UrgentTravelCard } from "../UrgentTravelCard"
 
 interface ResultNoticesProps {
     notices: PathwayNotice[]
-    route: Route
+    result: QuizResult
 }
 
 const APPEARANCES: Record<TextNotice, { tone: Tone; icon: IconName }> = {
@@ -26,11 +26,11 @@ const APPEARANCES: Record<TextNotice, { tone: Tone; icon: IconName }> = {
     unused_validity_lost: { tone: "primary", icon: "hourglass-start" },
 }
 
-export function ResultNotices({ notices, route }: ResultNoticesProps): ReactElement | null {
+export function ResultNotices({ notices, result }: ResultNoticesProps): ReactElement | null {
     function renderNotice(notice: PathwayNotice): ReactElement {
         if (notice === "abroad") return <AbroadCard key={notice} />
         if (notice === "urgent_travel") return <UrgentTravelCard key={notice} />
-        return <Notice key={notice} {...APPEARANCES[notice]} {...getNoticeText(notice, route)} />
+        return <Notice key={notice} {...APPEARANCES[notice]} {...getNoticeText(notice, result)} />
     }
 
     if (notices.length === 0) return null

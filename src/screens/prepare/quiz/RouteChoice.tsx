@@ -22,7 +22,7 @@ export function RouteChoice({ route, onChange }: RouteChoiceProps): ReactElement
             <ChoiceTile
                 icon="envelope"
                 title={formatRoute("ds82")}
-                detail="To expedite, or to change book or card"
+                detail="To expedite, or switch book or card"
                 isSelected={route === "ds82"}
                 onPress={() => onChange("ds82")}
             />

@@ -35,7 +35,7 @@ export const QUESTIONS: { [Id in QuestionId]: Question<Id> } = {
                 value: "damaged",
                 icon: "droplet",
                 title: "It’s damaged",
-                detail: "Water, tears, missing pages or markings",
+                detail: "Water, tears, marks or lost pages",
                 shortTitle: "Damaged",
             },
             {
@@ -49,13 +49,14 @@ export const QUESTIONS: { [Id in QuestionId]: Question<Id> } = {
                 value: "limited_validity",
                 icon: "hourglass-half",
                 title: "It’s a limited passport",
-                detail: "Issued for less than the usual 5 or 10 years",
+                detail: "Not issued for a full 5 or 10 years",
                 shortTitle: "Limited",
             },
             {
                 value: "none",
                 icon: "star",
                 title: "This is a first passport",
+                detail: "There’s no earlier U.S. passport",
                 shortTitle: "Never had one",
             },
         ],
@@ -154,7 +155,7 @@ export const QUESTIONS: { [Id in QuestionId]: Question<Id> } = {
     },
     residence: {
         title: "Where does the applicant live?",
-        shortTitle: "Lives",
+        shortTitle: "Home",
         help: "People abroad apply through a U.S. embassy.",
         options: [
             {
