@@ -1,9 +1,10 @@
 import { deriveAnswers, mergeProfileAnswers } from "../../src/domain/profileAnswers"
 import { buildProfile } from "../builders/buildProfile"
+import { TIME_ZONES } from "../support/timeZones"
 
 const TODAY = "2027-01-10"
 
-describe.each(["Pacific/Pago_Pago", "America/New_York", "Pacific/Guam"])("in %s", (timeZone) => {
+describe.each(TIME_ZONES)("in %s", (timeZone) => {
     beforeEach(() => setTimeZone(timeZone))
 
     test.each([
