@@ -1,0 +1,105 @@
+import {
+    formatPlanRoute,
+    getApplicationPlan,
+    type PlanSources,
+} from "../../src/domain/applicationPlan"
+import { buildProfile } from "../builders/buildProfile"
+
+const TURNS_16_TOMORROW = buildProfile({ dob: "2011-01-11", issueDate: "2023-04-01" })
+
+function getPlan(sources: Partial<PlanSources>) {
+    return getApplicationPlan({ today: "2027-01-10", ...sources })
+}
+
+test("without a saved route, the route is marked as a default", () => {
+    expect(getPlan({ profile: buildProfile() })).toMatchObject({
+        route: "ds82",
+        routeSource: "default",
+    })
+})
+
+test("choosing another option leaves the route a default", () => {
+    expect(getPlan({ choices: { expedited: true } }).routeSource).toBe("default")
+})
+
+test("a passport issued 15 years ago defaults to applying in person", () => {
+    const profile = buildProfile({ issueDate: "2012-01-10", expiryDate: "2022-01-09" })
+    expect(getPlan({ profile }).route).toBe("ds11")
+})
+
+test("the quiz's route replaces the default", () => {
+    expect(getPlan({ quizSession: { route: "opr", answers: {} } })).toMatchObject({
+        route: "opr",
+        routeSource: "quiz",
+    })
+})
+
+test("a chosen route replaces the quiz's", () => {
+    const plan = getPlan({ quizSession: { route: "opr", answers: {} }, choices: { route: "ds82" } })
+    expect(plan).toMatchObject({ route: "ds82", routeSource: "user" })
+})
+
+test("the product defaults to the one that the person holds", () => {
+    expect(getPlan({ profile: buildProfile({ passportType: "both" }) }).product).toBe("both")
+})
+
+test("a book holder cannot switch to a card alone online", () => {
+    const plan = getPlan({ profile: buildProfile(), choices: { route: "opr", product: "card" } })
+    expect(plan.product).toBe("book")
+})
+
+test("a child cannot be moved to a renewal route", () => {
+    expect(getPlan({ profile: TURNS_16_TOMORROW, choices: { route: "ds82" } }).route).toBe("ds11")
+})
+
+test.each([
+    ["2027-01-10", 10000],
+    ["2027-01-11", 13000],
+])("on %s the date of birth overrides the saved age", (today, totalCents) => {
+    const plan = getPlan({
+        today,
+        profile: TURNS_16_TOMORROW,
+        quizSession: { route: "ds11", answers: { currentAge: "under_16" } },
+        choices: { ageGroup: "under_16" },
+    })
+    expect(plan.fees.totalCents).toBe(totalCents)
+})
+
+test.each([
+    [{ currentAge: "18_to_24" }],
+    [{ residence: "abroad" }],
+    [{ travelWindow: "3_to_6_weeks" }],
+] as const)("%j rules out online renewal", (answers) => {
+    const plan = getPlan({ quizSession: { route: "ds82", answers }, choices: { route: "opr" } })
+    expect(plan.route).toBe("ds82")
+})
+
+test.each([
+    ["none", false, false],
+    ["6_to_10_weeks", true, false],
+    ["3_to_6_weeks", true, true],
+] as const)(
+    "a travel window of %s preselects the options that it needs",
+    (travelWindow, expedited, fastReturn) => {
+        const plan = getPlan({ quizSession: { route: "ds82", answers: { travelWindow } } })
+        expect(plan).toMatchObject({ expedited, fastReturn })
+    },
+)
+
+test.each([
+    ["ds82", {}, "mail", "check"],
+    ["ds11", {}, "facility", "check"],
+    ["opr", {}, "online", "card"],
+    ["ds5504", {}, "mail", "none"],
+    ["ds11", { travelWindow: "under_3_weeks" }, "agency", "card"],
+    ["ds82", { residence: "abroad", travelWindow: "under_3_weeks" }, "embassy", "embassy"],
+] as const)("%s with %j is submitted by %s and paid by %s", (route, answers, venue, payment) => {
+    expect(getPlan({ quizSession: { route, answers } })).toMatchObject({ venue, payment })
+})
+
+test("an urgent renewal is not labeled as by mail", () => {
+    const plan = getPlan({
+        quizSession: { route: "ds82", answers: { travelWindow: "under_3_weeks" } },
+    })
+    expect(formatPlanRoute(plan)).toBe("At a passport agency (DS-82)")
+})
