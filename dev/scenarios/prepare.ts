@@ -1,4 +1,7 @@
-import { getRecordOwner } from "../../src/domain/personRecord"
+import { getApplicationPlan } from "../../src/domain/applicationPlan"
+import { getChecklist } from "../../src/domain/checklist/checklist"
+import { toIsoDate } from "../../src/domain/dates"
+import { getRecordOwner, isOwnedBy } from "../../src/domain/personRecord"
 import type { QuizAnswers } from "../../src/domain/quizAnswers"
 import type { Route } from "../../src/domain/route"
 import { openStores, type Scenario } from "./Scenario"
@@ -55,4 +58,19 @@ export const PREPARE_SCENARIOS: Record<string, Scenario> = {
         ageAtIssue: "under_16",
         currentAge: "under_16",
     }),
+    "checklist-ready": {
+        description: "Every checklist item is ticked (after a route scenario)",
+        async seed(services) {
+            const { profiles, settings, quizSessions, checklistRuns } = await openStores(services)
+            const { preparingProfileId } = settings.getData()
+            const profile = profiles.getData().find(({ id }) => id === preparingProfileId)
+            const plan = getApplicationPlan({
+                profile,
+                quizSession: quizSessions.getData().find((session) => isOwnedBy(session, profile)),
+                today: toIsoDate(services.getNow()),
+            })
+            const doneKeys = getChecklist(plan).items.map(({ key }) => key)
+            await checklistRuns.save(profile, () => ({ ...getRecordOwner(profile), doneKeys }))
+        },
+    },
 }

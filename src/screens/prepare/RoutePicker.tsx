@@ -1,0 +1,75 @@
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { Button } from "../../components/button/Button"
+import { Notice } from "../../components/feedback/Notice"
+import { Field } from "../../components/form/Field"
+import { SegmentedControl } from "../../components/form/SegmentedControl"
+import { Stack } from "../../components/layout/Stack"
+import { SPACING } from "../../config/theme/metrics"
+import { formatPlanRoute, type ApplicationPlan } from "../../domain/applicationPlan"
+import { formatRoute, type Route } from "../../domain/route"
+
+interface RoutePickerProps {
+    plan: ApplicationPlan
+    quizRoute: Route | undefined
+    onChange: (route: Route) => void
+    onOpenQuiz: () => void
+}
+
+/** `fixedVenueLabel` applies when every form goes to an agency or an embassy. */
+const ROUTE_OPTIONS: { value: Route; label: string; fixedVenueLabel?: string }[] = [
+    { value: "opr", label: "Online" },
+    { value: "ds82", label: "By mail", fixedVenueLabel: "Renewal" },
+    { value: "ds11", label: "In person", fixedVenueLabel: "New" },
+    { value: "ds5504", label: "Correction" },
+]
+
+export function RoutePicker({
+    plan,
+    quizRoute,
+    onChange,
+    onOpenQuiz,
+}: RoutePickerProps): ReactElement {
+    const { route, routeRestriction, venue } = plan
+    const isVenueFixed = venue === "agency" || venue === "embassy"
+    // Anyone who can renew online can also renew by mail.
+    const matchesQuiz = route === quizRoute || (quizRoute === "opr" && route === "ds82")
+    return (
+        <Stack gap="sm">
+            <Field label={`Route: ${formatPlanRoute(plan)}`} hint={routeRestriction?.reason}>
+                <SegmentedControl
+                    label="Route"
+                    options={ROUTE_OPTIONS.map(({ value, label, fixedVenueLabel = label }) => ({
+                        value,
+                        label: isVenueFixed ? fixedVenueLabel : label,
+                        isDisabled: routeRestriction?.values.includes(value),
+                    }))}
+                    value={route}
+                    onChange={onChange}
+                />
+            </Field>
+            {quizRoute === undefined && (
+                <Button
+                    label="Not sure? Take the quiz"
+                    variant="text"
+                    icon="signs-post"
+                    onPress={onOpenQuiz}
+                    style={styles.quizButton}
+                />
+            )}
+            {quizRoute !== undefined && !matchesQuiz && (
+                <Notice
+                    tone="caution"
+                    icon="signs-post"
+                    title="This route may not be open to you"
+                    message={`Your quiz result: ${formatRoute(quizRoute)}`}
+                    action={{ label: "See why", onPress: onOpenQuiz }}
+                />
+            )}
+        </Stack>
+    )
+}
+
+const styles = StyleSheet.create({
+    quizButton: { alignSelf: "flex-start", maxWidth: "100%", marginVertical: -SPACING.sm },
+})

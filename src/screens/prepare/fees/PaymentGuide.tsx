@@ -1,0 +1,49 @@
+import type { ReactElement } from "react"
+import { Notice } from "../../../components/feedback/Notice"
+import { Stack } from "../../../components/layout/Stack"
+import type { ApplicationPlan } from "../../../domain/applicationPlan"
+import { isFreeCorrection } from "../../../domain/fees"
+import { OnlineSiteCard } from "../OnlineSiteCard"
+import { CardPaymentPanel } from "./CardPaymentPanel"
+
+interface PaymentGuideProps {
+    plan: ApplicationPlan
+}
+
+/** Takes the position of the drawn check for every payment method except a check. */
+export function PaymentGuide({ plan }: PaymentGuideProps): ReactElement {
+    if (plan.payment === "none") {
+        return (
+            <Notice
+                tone="success"
+                title="Nothing is due"
+                message={
+                    isFreeCorrection(plan.route, plan.answers)
+                        ? "A printing error on a valid passport is corrected free. Include no payment."
+                        : "This form is free. You pay only for a faster option, and never for a printing error."
+                }
+            />
+        )
+    }
+    if (plan.payment === "embassy") {
+        return (
+            <Notice
+                icon="landmark"
+                title="Pay the way your embassy asks"
+                message="Each U.S. embassy has its own procedure. Check its site before you pay."
+            />
+        )
+    }
+    return (
+        <Stack>
+            <CardPaymentPanel
+                message={
+                    plan.venue === "online"
+                        ? "Pay on the site by credit or debit card."
+                        : "Passport agencies take credit, debit or contactless payment only."
+                }
+            />
+            {plan.venue === "online" && <OnlineSiteCard />}
+        </Stack>
+    )
+}

@@ -1,0 +1,38 @@
+import { useStore } from "zustand"
+import { useStores } from "../../context/StoresContext"
+import { getApplicationPlan, type ApplicationPlan } from "../../domain/applicationPlan"
+import { getChecklist, type Checklist } from "../../domain/checklist/checklist"
+import type { ChecklistRun } from "../../domain/checklistRun"
+import type { FeeCalculation } from "../../domain/feeCalculation"
+import type { PhotoDraft } from "../../domain/photo/draft"
+import { findCurrentDraft } from "../../domain/prepareSteps"
+import type { Profile } from "../../domain/profile"
+import type { QuizSession } from "../../domain/quizSession"
+import { useToday } from "../../hooks/useClock"
+import { usePersonRecord, useProfile } from "../../hooks/useStoredData"
+
+export interface Application {
+    profile: Profile | undefined
+    quizSession: QuizSession | undefined
+    feeCalculation: FeeCalculation | undefined
+    checklistRun: ChecklistRun | undefined
+    draft: PhotoDraft | undefined
+    plan: ApplicationPlan
+    checklist: Checklist
+}
+
+/** Returns the saved records of one person, or of nobody, and what follows from them. */
+export function useApplication(profileId: string | null | undefined): Application {
+    const { quizSessions, feeCalculations, checklistRuns, photoDrafts } = useStores()
+    const today = useToday()
+    const profile = useProfile(profileId)
+    const quizSession = usePersonRecord(quizSessions, profile)
+    const feeCalculation = usePersonRecord(feeCalculations, profile)
+    const checklistRun = usePersonRecord(checklistRuns, profile)
+    const draft = useStore(photoDrafts.store, ({ data }) =>
+        findCurrentDraft(data, profile?.id ?? null, today),
+    )
+    const plan = getApplicationPlan({ profile, quizSession, choices: feeCalculation, today })
+    const checklist = getChecklist(plan, checklistRun)
+    return { profile, quizSession, feeCalculation, checklistRun, draft, plan, checklist }
+}
