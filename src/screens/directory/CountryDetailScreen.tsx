@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from "react"
-import type { ScrollView } from "react-native"
+import { StyleSheet, View, type ScrollView } from "react-native"
 import { Button } from "../../components/button/Button"
 import { PageTitle } from "../../components/layout/PageTitle"
 import { Row } from "../../components/layout/Row"
@@ -54,14 +54,14 @@ export function CountryDetailScreen({
                 }}
             >
                 <Stack>
-                    <Row gap="md">
+                    <Row wrap gap="ms">
                         <Flag iso2={country.iso2} isLarge />
-                        <Stack fill>
+                        <View style={styles.title}>
                             <PageTitle
                                 title={country.name}
                                 subtitle={country.isSchengen ? "Schengen area" : undefined}
                             />
-                        </Stack>
+                        </View>
                     </Row>
                     <RuleSummary country={country} />
                 </Stack>
@@ -74,3 +74,7 @@ export function CountryDetailScreen({
         </Screen>
     )
 }
+
+const styles = StyleSheet.create({
+    title: { maxWidth: "100%" },
+})

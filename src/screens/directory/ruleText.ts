@@ -37,7 +37,7 @@ export function describeRule(country: Country): RuleText {
         summary: `${value} from ${isFromArrival ? "arrival" : "departure"}`,
         lead: "Passport must last",
         value,
-        qualifier: `from the day you ${isFromArrival ? "arrive" : "leave"}`,
+        qualifier: `after you ${isFromArrival ? "arrive" : "leave"}`,
     }
 }
 
