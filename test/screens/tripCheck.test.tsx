@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native"
 import type { Profile } from "../../src/domain/profile"
-import { ProfileEditorScreen } from "../../src/screens/family/ProfileEditorScreen"
+import { ProfileEditorScreen } from "../../src/screens/family/editor/ProfileEditorScreen"
 import { QuizScreen } from "../../src/screens/prepare/quiz/QuizScreen"
 import { buildProfile } from "../builders/buildProfile"
 import { setAppState } from "../support/appState"
