@@ -20,12 +20,14 @@ function renderSvg({
     hasSideShadow,
     ...figure
 }: SampleAppearance): Promise<string> {
-    const container = document.createElement("div")
+    // react-native-web renders only into an element of the document.
+    const container = document.body.appendChild(document.createElement("div"))
     return new Promise((resolve) => {
         function SamplePhoto(): ReactElement {
             useEffect(() => {
                 const svg = container.querySelector("svg")
                 if (svg) resolve(new XMLSerializer().serializeToString(svg))
+                container.remove()
             }, [])
             const shirtColor = figure.isBaby ? PORTRAIT_COLORS.babyShirt : PORTRAIT_COLORS.shirt
             const shirtX = figure.isBaby ? 28 : 12

@@ -20,7 +20,18 @@ function resampleRegion(source: RgbaImage, region: Rectangle, width: number): Rg
     return { width, height, data: new Uint8Array(pixels.buffer) }
 }
 
-/** Crops, scales and encodes a JPEG or BMP file in JavaScript. It ignores EXIF orientation. */
+function rotateClockwise(source: RgbaImage, degrees: number): RgbaImage {
+    if (degrees <= 0) return source
+    const { width, height } = source
+    const pixels = new Uint32Array(width * height)
+    new Uint32Array(source.data.buffer).forEach((pixel, index) => {
+        pixels[(index % width) * height + height - 1 - ((index / width) | 0)] = pixel
+    })
+    const rotated = { width: height, height: width, data: new Uint8Array(pixels.buffer) }
+    return rotateClockwise(rotated, degrees - 90)
+}
+
+/** Crops, scales, rotates and encodes a JPEG or BMP file in JavaScript. It ignores EXIF orientation. */
 export class FakeImageEditor implements ImageEditor {
     shouldFail = false
     calls: { sourceUri: string; options: RenderOptions }[] = []
@@ -37,7 +48,8 @@ export class FakeImageEditor implements ImageEditor {
         const region = crop
             ? { x: crop.x, y: crop.y, width: crop.size, height: crop.size }
             : { x: 0, y: 0, width: source.width, height: source.height }
-        const image = resampleRegion(source, region, options.width ?? region.width)
+        const scaled = resampleRegion(source, region, options.width ?? region.width)
+        const image = rotateClockwise(scaled, options.rotationDegrees ?? 0)
         const { data } = encode(image, options.quality * 100)
         return {
             uri: this.files.writeTemporaryFile(`render-${callCount}.jpg`, data),

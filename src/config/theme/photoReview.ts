@@ -4,5 +4,6 @@ export const PHOTO_REVIEW_COLORS = {
     measureHalo: "#FFFFFFCC",
     coloredWall: "#8FB8A0",
     wallStripe: "#6E9C82",
+    pacifier: "#6CC7DC",
     shadow: "#10232A80",
 } as const

@@ -17,7 +17,7 @@ interface RetakePromptProps {
 const PROBLEM_TEXTS = {
     missing: {
         title: "This photo is missing",
-        message: "Its file is no longer on this phone. A new one takes about a minute.",
+        message: "Its file is no longer on this phone. Take a new one to continue.",
     },
     too_small: {
         title: "This photo is too small",

@@ -10,7 +10,9 @@ interface DeliveryNoticeProps {
 
 export function DeliveryNotice({ outcome, isOnline }: DeliveryNoticeProps): ReactElement {
     const { system } = useServices()
-    const nextStep = isOnline ? "upload it when you renew online" : "order it as a 4×6 print"
+    const nextStep = isOnline
+        ? "upload it when you renew online"
+        : "order a 4×6 print with auto-correct off, and measure it before cutting"
     const notices: Record<DeliveryOutcome, ComponentProps<typeof Notice>> = {
         saved: { tone: "success", title: "Saved to Photos", message: `Next, ${nextStep}.` },
         // The share sheet does not report whether the user sent the file or cancelled.

@@ -32,13 +32,13 @@ const LAYOUT_OPTIONS = [
         name: "two_copies",
         icon: "table-columns",
         title: "Two copies",
-        detail: "Recommended. With cut marks and a ruler.",
+        detail: "Best: has cut marks and a ruler",
     },
     {
         name: "six_copies",
         icon: "table-cells",
         title: "Six copies",
-        detail: "Printers may trim the outer edges.",
+        detail: "Printers may trim the outer edges",
     },
 ] as const
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import Svg, { Path, Rect } from "react-native-svg"
+import Svg, { Circle, Path, Rect } from "react-native-svg"
 import { PHOTO_REVIEW_COLORS } from "../../../config/theme/photoReview"
 import { PORTRAIT_COLORS, type SkinTone } from "../../../config/theme/portrait"
 import type { PhotoCheck } from "../../../domain/photo/draft"
@@ -30,7 +30,7 @@ export function ExampleDrawing({
     isBaby,
     size,
 }: ExampleDrawingProps): ReactElement {
-    const { coloredWall, wallStripe, shadow, measureLine } = PHOTO_REVIEW_COLORS
+    const { coloredWall, wallStripe, shadow, measureLine, pacifier } = PHOTO_REVIEW_COLORS
     const { skinTone, viewBox } = EXAMPLES[check]
     const fault = isWrong ? check : null
     return (
@@ -51,10 +51,23 @@ export function ExampleDrawing({
                 skinTone={skinTone}
                 isBaby={isBaby}
                 hasGlasses={fault === "glasses"}
-                isMouthOpen={fault === "expression"}
-                areEyesClosed={fault === "expression"}
+                isMouthOpen={fault === "expression" && !isBaby}
+                areEyesClosed={fault === "expression" && !isBaby}
                 transform={fault === "headSize" ? "translate(40 80) scale(0.6)" : undefined}
             />
+            {fault === "expression" && isBaby && (
+                <>
+                    <Rect x={76} y={105} width={48} height={24} rx={12} fill={pacifier} />
+                    <Circle
+                        cx={100}
+                        cy={127}
+                        r={11}
+                        fill="none"
+                        stroke={PORTRAIT_COLORS.white}
+                        strokeWidth={5}
+                    />
+                </>
+            )}
             {fault === "lighting" && <Path d="M0 0h112L92 200H0Z" fill={shadow} />}
             {check === "headSize" && (
                 <Path

@@ -44,6 +44,7 @@ export function MeasuredCrop({ draft }: MeasuredCropProps): ReactElement {
                     <Svg
                         width="100%"
                         height="100%"
+                        style={StyleSheet.absoluteFill}
                         viewBox={`0 0 ${VIEW_BOX_SIDE} ${VIEW_BOX_SIDE}`}
                     >
                         <Path

@@ -12,17 +12,17 @@ interface CheckText {
 const STANDARD_TEXTS: Record<PhotoCheck, CheckText> = {
     background: {
         title: "Background",
-        guidance: "Plain white or off-white, with no shadows",
-        fix: "Stand a step away from a bare white wall, or hang a white sheet. Don’t edit the background.",
+        guidance: "White or off-white, no shadows",
+        fix: "Use a bare, well-lit white wall, or hang a white sheet. Don’t edit the background.",
     },
     headSize: {
         title: "Head size",
-        guidance: "The lines touch the chin and the top of the head",
+        guidance: "The lines mark the chin and the top of the head",
         fix: "Move the lines to the chin and the top of the head, not the top of the hair.",
     },
     lighting: {
         title: "Lighting",
-        guidance: "Even and sharp, with no glare or red-eye",
+        guidance: "Even, with no glare or red-eye",
         fix: "Face a window in daylight, and hold the phone still. Don’t brighten it or add a filter.",
     },
     glasses: {
@@ -32,7 +32,7 @@ const STANDARD_TEXTS: Record<PhotoCheck, CheckText> = {
     },
     expression: {
         title: "Expression",
-        guidance: "Facing forward, eyes open, mouth closed",
+        guidance: "Both eyes open, mouth closed",
         fix: "Look straight at the camera with your mouth closed. A natural smile is fine.",
     },
 }
@@ -60,7 +60,7 @@ export const CHECK_TEXTS: Record<PhotoMode, Record<PhotoCheck, CheckText>> = {
 
 export const HINT_TEXTS: Record<PhotoHint, { check: PhotoCheck; message: string }> = {
     dark_background: { check: "background", message: "The background looks too dark" },
-    colored_background: { check: "background", message: "The background looks tinted, not white" },
+    colored_background: { check: "background", message: "The background looks tinted" },
     too_dark: { check: "lighting", message: "The photo looks too dark" },
     too_bright: { check: "lighting", message: "The photo looks too bright" },
     left_side_darker: { check: "lighting", message: "The face looks darker on the left" },
