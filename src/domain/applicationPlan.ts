@@ -2,12 +2,12 @@ import type { IsoDate } from "./dates"
 import type { FeeChoices } from "./feeCalculation"
 import { applyOptionLocks, calculateFees, type FeeOptions, type Fees, type AgeGroup } from "./fees"
 import { selectPathway } from "./pathway"
-import { getVenue, type Venue } from "./pathwayText"
 import type { PassportType, Profile } from "./profile"
 import { deriveAnswers } from "./profileAnswers"
 import type { QuizAnswers } from "./quizAnswers"
 import type { QuizSession } from "./quizSession"
 import { formatRoute, ROUTE_LABELS, type Route, type ServiceSpeed } from "./route"
+import { getSubmissionMethod, type SubmissionMethod } from "./submission"
 
 export type PaymentMethod = "none" | "check" | "card" | "embassy"
 
@@ -32,7 +32,7 @@ export interface ApplicationPlan extends FeeOptions {
     productRestriction?: Restriction<PassportType>
     answers: QuizAnswers
     speed: ServiceSpeed
-    venue: Venue
+    submission: SubmissionMethod
     payment: PaymentMethod
     fees: Fees
 }
@@ -79,10 +79,10 @@ function getKnownAgeGroup({ currentAge }: QuizAnswers): AgeGroup | undefined {
     return currentAge === "under_16" ? "under_16" : "adult"
 }
 
-function getPaymentMethod(venue: Venue, totalCents: number): PaymentMethod {
+function getPaymentMethod(submission: SubmissionMethod, totalCents: number): PaymentMethod {
     if (totalCents === 0) return "none"
-    if (venue === "embassy") return "embassy"
-    return venue === "online" || venue === "agency" ? "card" : "check"
+    if (submission === "embassy") return "embassy"
+    return submission === "online" || submission === "agency" ? "card" : "check"
 }
 
 /** Each input is the user's choice, else the quiz's result, else a default from the profile. */
@@ -121,7 +121,7 @@ export function getApplicationPlan({
         answers,
     )
     const fees = calculateFees(options, answers)
-    const venue = getVenue({ route, answers })
+    const submission = getSubmissionMethod(route, answers)
 
     return {
         ...options,
@@ -130,16 +130,16 @@ export function getApplicationPlan({
         productRestriction,
         answers,
         speed: options.expedited ? "expedited" : "standard",
-        venue,
-        payment: getPaymentMethod(venue, fees.totalCents),
+        submission,
+        payment: getPaymentMethod(submission, fees.totalCents),
         fees,
     }
 }
 
 /** Like `formatRoute`, but never says "by mail" to someone who must not mail the form. */
-export function formatPlanRoute({ route, venue }: ApplicationPlan): string {
+export function formatPlanRoute({ route, submission }: ApplicationPlan): string {
     const { formName } = ROUTE_LABELS[route]
-    if (venue === "agency") return `At a passport agency (${formName})`
-    if (venue === "embassy") return `Through the embassy (${formName})`
+    if (submission === "agency") return `At a passport agency (${formName})`
+    if (submission === "embassy") return `Through the embassy (${formName})`
     return formatRoute(route)
 }

@@ -1,9 +1,9 @@
 import * as v from "valibot"
 import feeTable from "../data/fees.json"
-import { getVenue } from "./pathwayText"
 import type { PassportType } from "./profile"
 import type { QuizAnswers } from "./quizAnswers"
 import type { Route } from "./route"
+import { getSubmissionMethod } from "./submission"
 
 export const ageGroupSchema = v.picklist(["adult", "under_16"])
 export type AgeGroup = v.InferOutput<typeof ageGroupSchema>
@@ -65,9 +65,9 @@ function lockOff(reason: string): OptionLock<boolean> {
 function getExpeditedLock(route: Route, answers: QuizAnswers): OptionLocks["expedited"] {
     if (route === "opr") return lockOff("Not offered online")
     if (isFreeCorrection(route, answers)) return lockOff("No charge for a printing error")
-    const venue = getVenue({ route, answers })
-    if (venue === "embassy") return lockOff("Not offered through an embassy")
-    if (venue === "agency") return { value: true, reason: "Always charged at a passport agency" }
+    const method = getSubmissionMethod(route, answers)
+    if (method === "embassy") return lockOff("Not offered through an embassy")
+    if (method === "agency") return { value: true, reason: "Always charged at a passport agency" }
     return undefined
 }
 

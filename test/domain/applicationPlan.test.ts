@@ -93,9 +93,12 @@ test.each([
     ["ds5504", {}, "mail", "none"],
     ["ds11", { travelWindow: "under_3_weeks" }, "agency", "card"],
     ["ds82", { residence: "abroad", travelWindow: "under_3_weeks" }, "embassy", "embassy"],
-] as const)("%s with %j is submitted by %s and paid by %s", (route, answers, venue, payment) => {
-    expect(getPlan({ quizSession: { route, answers } })).toMatchObject({ venue, payment })
-})
+] as const)(
+    "%s with %j is submitted by %s and paid by %s",
+    (route, answers, submission, payment) => {
+        expect(getPlan({ quizSession: { route, answers } })).toMatchObject({ submission, payment })
+    },
+)
 
 test("an urgent renewal is not labeled as by mail", () => {
     const plan = getPlan({

@@ -74,7 +74,12 @@ function formatDollars(amountCents: number): string {
     return `$${formatAmountInFigures(amountCents)}`
 }
 
-function getPaymentItems({ payment, venue, ageGroup, fees }: ApplicationPlan): ChecklistItem[] {
+function getPaymentItems({
+    payment,
+    submission,
+    ageGroup,
+    fees,
+}: ApplicationPlan): ChecklistItem[] {
     const { totalCents, facilityFeeCents } = fees
     const combinedAmount = formatDollars(totalCents + facilityFeeCents)
     if (payment === "none") return []
@@ -85,7 +90,7 @@ function getPaymentItems({ payment, venue, ageGroup, fees }: ApplicationPlan): C
         ]
     }
     if (payment === "card") {
-        const detail = venue === "agency" ? "Agencies take no checks." : "You pay on the site."
+        const detail = submission === "agency" ? "Agencies take no checks." : "You pay on the site."
         return [
             {
                 key: "card",
@@ -119,7 +124,7 @@ export function getChecklist(
     const items = [
         ...getDocumentItems(plan, run.hasNameChanged ?? false),
         ...getPaymentItems(plan),
-        ...(plan.venue === "agency" ? AGENCY_ITEMS : []),
+        ...(plan.submission === "agency" ? AGENCY_ITEMS : []),
     ].map((item) => ({ ...item, isDone: run.doneKeys.includes(item.key) }))
     const doneCount = items.filter(({ isDone }) => isDone).length
     return { items, doneCount, isReady: doneCount === items.length }

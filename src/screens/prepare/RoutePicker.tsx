@@ -16,11 +16,11 @@ interface RoutePickerProps {
     onOpenQuiz: () => void
 }
 
-/** `fixedVenueLabel` applies when every form goes to an agency or an embassy. */
-const ROUTE_OPTIONS: { value: Route; label: string; fixedVenueLabel?: string }[] = [
+/** `fixedDestinationLabel` applies when every form goes to an agency or an embassy. */
+const ROUTE_OPTIONS: { value: Route; label: string; fixedDestinationLabel?: string }[] = [
     { value: "opr", label: "Online" },
-    { value: "ds82", label: "By mail", fixedVenueLabel: "Renewal" },
-    { value: "ds11", label: "In person", fixedVenueLabel: "New" },
+    { value: "ds82", label: "By mail", fixedDestinationLabel: "Renewal" },
+    { value: "ds11", label: "In person", fixedDestinationLabel: "New" },
     { value: "ds5504", label: "Correction" },
 ]
 
@@ -30,8 +30,8 @@ export function RoutePicker({
     onChange,
     onOpenQuiz,
 }: RoutePickerProps): ReactElement {
-    const { route, routeRestriction, venue } = plan
-    const isVenueFixed = venue === "agency" || venue === "embassy"
+    const { route, routeRestriction, submission } = plan
+    const isDestinationFixed = submission === "agency" || submission === "embassy"
     // Anyone who can renew online can also renew by mail.
     const matchesQuiz = route === quizRoute || (quizRoute === "opr" && route === "ds82")
     return (
@@ -39,11 +39,13 @@ export function RoutePicker({
             <Field label={`Route: ${formatPlanRoute(plan)}`} hint={routeRestriction?.reason}>
                 <SegmentedControl
                     label="Route"
-                    options={ROUTE_OPTIONS.map(({ value, label, fixedVenueLabel = label }) => ({
-                        value,
-                        label: isVenueFixed ? fixedVenueLabel : label,
-                        isDisabled: routeRestriction?.values.includes(value),
-                    }))}
+                    options={ROUTE_OPTIONS.map(
+                        ({ value, label, fixedDestinationLabel = label }) => ({
+                            value,
+                            label: isDestinationFixed ? fixedDestinationLabel : label,
+                            isDisabled: routeRestriction?.values.includes(value),
+                        }),
+                    )}
                     value={route}
                     onChange={onChange}
                 />

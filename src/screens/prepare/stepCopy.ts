@@ -3,7 +3,7 @@ import { formatPlanRoute } from "../../domain/applicationPlan"
 import { countChecks, PHOTO_CHECKS } from "../../domain/photo/draft"
 import type { PrepareStep } from "../../domain/prepareSteps"
 import { ROUTE_LABELS } from "../../domain/route"
-import { VENUE_COPY } from "./checklist/venueCopy"
+import { SUBMISSION_COPY } from "./checklist/submissionCopy"
 import type { Application } from "./useApplication"
 
 export const STEP_COPY: Record<
@@ -36,7 +36,7 @@ function describePhoto({ draft }: Application, isDone: boolean): string {
 }
 
 function describeChecklist({ plan, checklist }: Application): string {
-    if (checklist.isReady) return VENUE_COPY[plan.venue].readyTitle
+    if (checklist.isReady) return SUBMISSION_COPY[plan.submission].readyTitle
     if (checklist.doneCount === 0) return "What to gather and where it goes"
     return `${checklist.doneCount} of ${checklist.items.length} ready`
 }

@@ -6,7 +6,7 @@ import { Icon } from "../../../components/typography/Icon"
 import { Text } from "../../../components/typography/Text"
 import { formatPlanRoute, type ApplicationPlan } from "../../../domain/applicationPlan"
 import type { Checklist } from "../../../domain/checklist/checklist"
-import { VENUE_COPY } from "./venueCopy"
+import { SUBMISSION_COPY } from "./submissionCopy"
 
 interface ChecklistHeadingProps {
     plan: ApplicationPlan
@@ -32,7 +32,7 @@ export function ChecklistHeading({ plan, checklist }: ChecklistHeadingProps): Re
             </ProgressRing>
             <Stack gap="xxs" fill>
                 <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
-                    {VENUE_COPY[plan.venue].checklistTitle}
+                    {SUBMISSION_COPY[plan.submission].checklistTitle}
                 </Text>
                 <Text variant="detail" color="secondaryText">
                     {formatPlanRoute(plan)} · {doneCount} of {items.length} ready

@@ -21,7 +21,7 @@ import { ChecklistHeading } from "./ChecklistHeading"
 import { ChecklistRow } from "./ChecklistRow"
 import { ReadyCard } from "./ReadyCard"
 import { StapleCard } from "./StapleCard"
-import { VenueSection } from "./VenueSection"
+import { SubmissionSection } from "./SubmissionSection"
 
 export function ChecklistScreen({ route, navigation }: RootScreenProps<"Checklist">): ReactElement {
     const { checklistRuns, feeCalculations, settings } = useStores()
@@ -114,7 +114,7 @@ export function ChecklistScreen({ route, navigation }: RootScreenProps<"Checklis
                 </View>
             </Stack>
             {checklist.isReady && <ReadyCard plan={plan} />}
-            <VenueSection plan={plan} />
+            <SubmissionSection plan={plan} />
         </Screen>
     )
 }

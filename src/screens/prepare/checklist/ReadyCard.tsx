@@ -12,7 +12,7 @@ import type { ApplicationPlan } from "../../../domain/applicationPlan"
 import { getNextStages } from "../../../domain/checklist/nextStages"
 import { formatWorstCase } from "../../../domain/processingTime"
 import { useEntranceProgress } from "../../../hooks/useEntranceProgress"
-import { VENUE_COPY } from "./venueCopy"
+import { SUBMISSION_COPY } from "./submissionCopy"
 
 interface ReadyCardProps {
     plan: ApplicationPlan
@@ -21,7 +21,7 @@ interface ReadyCardProps {
 export function ReadyCard({ plan }: ReadyCardProps): ReactElement {
     const { colors } = useTheme()
     const opacity = useEntranceProgress()
-    const { readyTitle } = VENUE_COPY[plan.venue]
+    const { readyTitle } = SUBMISSION_COPY[plan.submission]
     const stages = getNextStages(plan)
     const hasStages = stages.length > 0
 
@@ -60,7 +60,8 @@ export function ReadyCard({ plan }: ReadyCardProps): ReactElement {
                         </Stack>
                         <Text variant="caption" selectable>
                             Your status can take 2 weeks to show at {contacts.statusSite}.
-                            {plan.venue !== "online" && " Your originals come back separately."}
+                            {plan.submission !== "online" &&
+                                " Your originals come back separately."}
                         </Text>
                     </>
                 )}

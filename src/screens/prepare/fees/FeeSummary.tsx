@@ -8,7 +8,7 @@ import { useTheme } from "../../../context/ThemeContext"
 import contacts from "../../../data/contacts.json"
 import feeTable from "../../../data/fees.json"
 import type { ApplicationPlan, PaymentMethod } from "../../../domain/applicationPlan"
-import type { Venue } from "../../../domain/pathwayText"
+import type { SubmissionMethod } from "../../../domain/submission"
 import { useFormats } from "../../../hooks/useFormats"
 import { AmountRow } from "./AmountRow"
 
@@ -23,17 +23,17 @@ const TOTAL_LABELS: Record<PaymentMethod, string> = {
     none: "Total",
 }
 
-function getFacilityInstruction(venue: Venue): string {
-    if (venue === "agency") return "Expect this fee too, paid to the agency by card."
-    if (venue === "embassy") return "The embassy confirms this fee and how to pay it."
+function getFacilityInstruction(submission: SubmissionMethod): string {
+    if (submission === "agency") return "Expect this fee too, paid to the agency by card."
+    if (submission === "embassy") return "The embassy confirms this fee and how to pay it."
     return `Pay the facility itself, never in the same check. Post offices take a card, or a check to “${feeTable.postOfficePayee}”.`
 }
 
 export function FeeSummary({ plan }: FeeSummaryProps): ReactElement {
     const { colors } = useTheme()
     const { formatDate } = useFormats()
-    const { payment, venue, fees } = plan
-    const hasTwoPayments = venue === "facility"
+    const { payment, submission, fees } = plan
+    const hasTwoPayments = submission === "facility"
     const paymentAction = payment === "check" ? "write the check" : "pay"
 
     return (
@@ -69,7 +69,7 @@ export function FeeSummary({ plan }: FeeSummaryProps): ReactElement {
                     )}
                     <AmountRow label={label} amountCents={amountCents} variant="subheading" />
                     <Text variant="detail" color="secondaryText">
-                        {getFacilityInstruction(venue)}
+                        {getFacilityInstruction(submission)}
                     </Text>
                 </Card>
             ))}

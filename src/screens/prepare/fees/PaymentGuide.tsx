@@ -38,12 +38,12 @@ export function PaymentGuide({ plan }: PaymentGuideProps): ReactElement {
         <Stack>
             <CardPaymentPanel
                 message={
-                    plan.venue === "online"
+                    plan.submission === "online"
                         ? "Pay on the site by credit or debit card."
                         : "Passport agencies take credit, debit or contactless payment only."
                 }
             />
-            {plan.venue === "online" && <OnlineSiteCard />}
+            {plan.submission === "online" && <OnlineSiteCard />}
         </Stack>
     )
 }

@@ -1,12 +1,12 @@
-import type { Venue } from "../../../domain/pathwayText"
+import type { SubmissionMethod } from "../../../domain/submission"
 
-interface VenueCopy {
+interface SubmissionCopy {
     checklistTitle: string
     readyTitle: string
     destinationTitle: string
 }
 
-export const VENUE_COPY: Record<Venue, VenueCopy> = {
+export const SUBMISSION_COPY: Record<SubmissionMethod, SubmissionCopy> = {
     mail: {
         checklistTitle: "Pack the envelope",
         readyTitle: "Ready to mail",
