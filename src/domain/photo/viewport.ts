@@ -1,12 +1,8 @@
 import type { Landmarks, Size } from "./geometry"
+import type { Rectangle } from "./rgbaImage"
 
 /** The side of the zoomed region, in head heights. */
 const ZOOM_REGION_RATIO = 1.9
-
-export interface Region extends Size {
-    x: number
-    y: number
-}
 
 /** Maps an image coordinate to a view coordinate: `value * scale + offset`. */
 export interface Viewport {
@@ -16,7 +12,7 @@ export interface Viewport {
 }
 
 /** Returns the viewport that centers `region` of an image in `view` at the largest scale. */
-export function fitViewport(region: Region, view: Size): Viewport {
+export function fitViewport(region: Rectangle, view: Size): Viewport {
     const scale = Math.min(view.width / region.width, view.height / region.height)
     return {
         scale,
@@ -25,7 +21,7 @@ export function fitViewport(region: Region, view: Size): Viewport {
     }
 }
 
-export function getHeadRegion({ crownY, chinY, centerX }: Landmarks): Region {
+export function getHeadRegion({ crownY, chinY, centerX }: Landmarks): Rectangle {
     const side = (chinY - crownY) * ZOOM_REGION_RATIO
     return { x: centerX - side / 2, y: (crownY + chinY - side) / 2, width: side, height: side }
 }

@@ -6,8 +6,9 @@ import { CAMERA_COLORS } from "../../../config/theme/camera"
 import { SPACING } from "../../../config/theme/metrics"
 import { useTheme } from "../../../context/ThemeContext"
 import type { Landmarks, Square } from "../../../domain/photo/geometry"
+import type { Rectangle } from "../../../domain/photo/rgbaImage"
 import type { ImageFile } from "../../../domain/photo/source"
-import { fitViewport, getHeadRegion, type Region } from "../../../domain/photo/viewport"
+import { fitViewport, getHeadRegion } from "../../../domain/photo/viewport"
 import { useLayoutSize } from "../../../hooks/useLayoutSize"
 import { CropMask } from "../overlay/CropMask"
 import type { AlignmentAction, LandmarkName } from "./alignmentReducer"
@@ -40,7 +41,7 @@ export function AlignStage({
     const { colors } = useTheme()
     const [bounds, handleLayout] = useLayoutSize()
     // The zoomed region is fixed until the next zoom, so that the image stays still under a drag.
-    const [zoomRegion, setZoomRegion] = useState<Region | null>(null)
+    const [zoomRegion, setZoomRegion] = useState<Rectangle | null>(null)
     const viewport = fitViewport(zoomRegion ?? { ...image, x: 0, y: 0 }, bounds)
     const { scale, offsetX, offsetY } = viewport
     const square = crop && {

@@ -23,11 +23,11 @@ const THUMBNAIL_LAYOUT_SIDE = 240
 const FAILURES: Record<CropFailure, { title: string; message: string }> = {
     too_close: {
         title: "Step back",
-        message: "There isn’t enough room around the head. Check the lines, or retake.",
+        message: "Too little room at the edges. Check the lines, or retake.",
     },
     too_small: {
         title: "Move closer",
-        message: "The head is too small for a sharp print. Check the lines, or retake.",
+        message: "Too small for a sharp print. Check the lines, or retake.",
     },
 }
 

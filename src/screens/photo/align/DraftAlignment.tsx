@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
-import { useStore } from "zustand"
 import { useServices } from "../../../context/ServicesContext"
 import { useStores } from "../../../context/StoresContext"
 import { useSave } from "../../../hooks/useSave"
+import { hasDraftFiles } from "../drafts/hasDraftFiles"
+import { RetakePrompt } from "../drafts/RetakePrompt"
+import { useDraft } from "../drafts/useDraft"
+import { useRetake } from "../drafts/useRetake"
 import { AlignEditor } from "./AlignEditor"
-import { ImageProblem } from "./ImageProblem"
-import { useAlignNavigation } from "./useAlignNavigation"
 
 interface DraftAlignmentProps {
     draftId: string
@@ -17,14 +18,11 @@ export function DraftAlignment({ draftId }: DraftAlignmentProps): ReactElement {
     const { photoDrafts } = useStores()
     const navigation = useNavigation()
     const save = useSave()
-    const draft = useStore(photoDrafts.store, ({ data }) => data.find(({ id }) => id === draftId))
-    const { retakePhoto, importPhoto } = useAlignNavigation(
-        draft?.profileId ?? undefined,
-        draft?.mode ?? "standard",
-    )
+    const draft = useDraft(draftId)
+    const retakePhoto = useRetake(draft)
 
-    if (!draft || !files.hasPhoto(draft.sourceFileName)) {
-        return <ImageProblem problem="missing" onRetake={retakePhoto} onImport={importPhoto} />
+    if (!draft || !hasDraftFiles(files, draft)) {
+        return <RetakePrompt problem="missing" draft={draft} />
     }
 
     const uri = files.getPhotoUri(draft.sourceFileName)

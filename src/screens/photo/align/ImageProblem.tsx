@@ -21,10 +21,6 @@ const CONTENT = {
         title: "Couldn’t open that photo",
         message: "The file is damaged or isn’t a photo. Import another one, or take a new photo.",
     },
-    missing: {
-        title: "This photo is missing",
-        message: "Its file is no longer on this phone. Take a new photo, or import one.",
-    },
 }
 
 export function ImageProblem({ problem, onRetake, onImport }: ImageProblemProps): ReactElement {

@@ -21,6 +21,8 @@ interface LandmarkLineProps {
 
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }]
 const LINE_WIDTH = 3
+/** Wide enough for the center line's label. */
+const COLUMN_WIDTH = 88
 
 /** The whole length of the line can be dragged. */
 export function LandmarkLine({
@@ -33,22 +35,25 @@ export function LandmarkLine({
 }: LandmarkLineProps): ReactElement {
     const { colors } = useTheme()
     const isVertical = name === "centerX"
-    const offset = position - MIN_TOUCH_SIZE / 2
+    const offset = position - (isVertical ? COLUMN_WIDTH : MIN_TOUCH_SIZE) / 2
     const panResponder = useMemo(
         () =>
             PanResponder.create({
                 onStartShouldSetPanResponder: () => true,
                 onPanResponderTerminationRequest: () => false,
-                onPanResponderGrant() {
+                // Absolute positions survive a change of scale mid-drag, which resets dx and dy.
+                onPanResponderGrant(_event, { x0, y0 }) {
                     void selectionAsync()
-                    dispatch({ type: "select", name })
+                    dispatch({ type: "startDrag", name, touchPosition: isVertical ? x0 : y0 })
                 },
-                onPanResponderMove: (_event, { dx, dy }) =>
+                onPanResponderMove(_event, { moveX, moveY }) {
                     dispatch({
                         type: "drag",
                         name,
-                        distancePixels: (isVertical ? dx : dy) / scale,
-                    }),
+                        touchPosition: isVertical ? moveX : moveY,
+                        scale,
+                    })
+                },
             }),
         [dispatch, name, isVertical, scale],
     )
@@ -100,7 +105,7 @@ const styles = StyleSheet.create({
         position: "absolute",
         top: 0,
         bottom: 0,
-        width: MIN_TOUCH_SIZE,
+        width: COLUMN_WIDTH,
         flexDirection: "row",
         alignItems: "flex-end",
         justifyContent: "center",

@@ -20,7 +20,7 @@ const OPTIONS = [
 
 const INSTRUCTIONS: Record<LandmarkName, string> = {
     crownY: "Drag the line to the top of the head, not the hair",
-    chinY: "Drag the line to the bottom of the chin, not a beard",
+    chinY: "Drag the line to the bottom of the chin",
     centerX: "Drag the line to the middle of the face",
 }
 

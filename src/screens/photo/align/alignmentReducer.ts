@@ -16,29 +16,38 @@ interface AlignmentState {
     image: Size
     landmarks: Landmarks
     selectedName: LandmarkName
-    /** The landmarks when the selected line was last touched. A drag is measured from them. */
-    dragOrigin: Landmarks
+    /** Where the latest drag began. `touchPosition` is in points, along the axis of the drag. */
+    dragOrigin: { landmarks: Landmarks; touchPosition: number }
 }
 
 export type AlignmentAction =
     | { type: "select"; name: LandmarkName }
-    | { type: "drag"; name: LandmarkName; distancePixels: number }
+    | { type: "startDrag"; name: LandmarkName; touchPosition: number }
+    | { type: "drag"; name: LandmarkName; touchPosition: number; scale: number }
     | { type: "nudge"; name: LandmarkName; direction: -1 | 1 }
 
 export function createAlignmentState(image: Size, landmarks: Landmarks): AlignmentState {
-    return { image, landmarks, selectedName: "crownY", dragOrigin: landmarks }
+    return { image, landmarks, selectedName: "crownY", dragOrigin: { landmarks, touchPosition: 0 } }
 }
 
 export function reduceAlignment(state: AlignmentState, action: AlignmentAction): AlignmentState {
     const { image, landmarks, dragOrigin } = state
     switch (action.type) {
         case "select":
-            return { ...state, selectedName: action.name, dragOrigin: landmarks }
-        case "drag":
+            return { ...state, selectedName: action.name }
+        case "startDrag":
             return {
                 ...state,
-                landmarks: moveLandmark(dragOrigin, action.name, action.distancePixels, image),
+                selectedName: action.name,
+                dragOrigin: { landmarks, touchPosition: action.touchPosition },
             }
+        case "drag": {
+            const distance = (action.touchPosition - dragOrigin.touchPosition) / action.scale
+            return {
+                ...state,
+                landmarks: moveLandmark(dragOrigin.landmarks, action.name, distance, image),
+            }
+        }
         case "nudge": {
             const distance = action.direction * (landmarks.chinY - landmarks.crownY) * NUDGE_RATIO
             return { ...state, landmarks: moveLandmark(landmarks, action.name, distance, image) }

@@ -14,7 +14,7 @@ interface CaptureHintProps {
 const HINTS = {
     standard: { title: "Fit the head in the oval", detail: "Hold the phone at eye level" },
     baby: { title: "Shoot straight down", detail: "White sheet, no hands or pacifier" },
-    front: { title: "Selfies aren’t accepted", detail: "Have someone else take it" },
+    front: { title: "Selfies aren’t accepted", detail: "Ask someone to take it" },
     failed: { title: "That photo didn’t work", detail: "Try again, or import one" },
 }
 

@@ -18,6 +18,7 @@ interface FramingOverlayProps {
 /** The oval's width over its height. A baby's head is rounder. */
 const OVAL_ASPECT_RATIO: Record<PhotoMode, number> = { standard: 0.76, baby: 0.86 }
 const LABEL_ROW_HEIGHT = 32
+const DIMENSION_WIDTH = 48
 
 export function FramingOverlay({ frame, mode }: FramingOverlayProps): ReactElement {
     const { colors } = useTheme()
@@ -68,7 +69,7 @@ export function FramingOverlay({ frame, mode }: FramingOverlayProps): ReactEleme
                     stroke={colors.secondaryText}
                 />
             </Svg>
-            <View style={[styles.dimension, { width: x }]}>
+            <View style={[styles.dimension, { left: dimensionX - DIMENSION_WIDTH / 2 }]}>
                 <LineLabel label={`${PHOTO_SIDE_INCHES} in`} />
             </View>
             {labels.map(({ label, centerY }) => (
@@ -87,8 +88,8 @@ const styles = StyleSheet.create({
     dimension: {
         position: "absolute",
         top: 0,
-        right: 0,
         bottom: 0,
+        width: DIMENSION_WIDTH,
         alignItems: "center",
         justifyContent: "center",
     },
