@@ -19,6 +19,10 @@ async function openAlign(page: Page) {
 }
 
 defineScene("photo-guide", ["family"], (page) => openTab(page, "Photo"))
+defineScene("photo-guide-for-person", ["family", "route-mail"], async (page) => {
+    await openTab(page, "Prepare")
+    await press(page, /\bPhoto\b/)
+})
 defineScene("capture-level", [...PERSON, "phone-upright"], openCamera)
 defineScene("capture-dark-room", ["family", "camera-dark-room", "phone-tilted"], openCamera)
 defineScene("capture-baby", ["family", "camera-baby", "phone-almost-flat"], async (page) => {
