@@ -1,7 +1,10 @@
 import consentTemplates from "../data/consentTemplates.json"
 import contacts from "../data/contacts.json"
 import countries from "../data/countries.json"
+import countryAliases from "../data/countryAliases.json"
+import countryPhoneFormats from "../data/countryPhoneFormats.json"
 import fees from "../data/fees.json"
+import passportCardDestinations from "../data/passportCardDestinations.json"
 import processingAddresses from "../data/processingAddresses.json"
 import processingTimes from "../data/processingTimes.json"
 import type { IsoDate } from "./dates"
@@ -24,6 +27,9 @@ export const DATA_SETS = [
     describeDataSet("Processing times", processingTimes),
     describeDataSet("Mailing addresses", processingAddresses),
     describeDataSet("Countries and embassies", countries),
+    describeDataSet("Passport card destinations", passportCardDestinations),
+    describeDataSet("Other names for countries", countryAliases),
+    describeDataSet("Embassy phone formats", countryPhoneFormats),
     describeDataSet("Consent letters", consentTemplates),
     describeDataSet("State Department contacts", contacts),
 ]

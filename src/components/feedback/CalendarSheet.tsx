@@ -44,7 +44,11 @@ export function CalendarSheet({ profiles, onClose }: CalendarSheetProps): ReactE
 
     if (events.length === 0) {
         return (
-            <BottomSheet title={TITLE} onClose={onClose}>
+            <BottomSheet
+                title={TITLE}
+                onClose={onClose}
+                footer={<Button label="Done" variant="outline" onPress={onClose} />}
+            >
                 <EmptyState
                     illustration={<CalendarIllustration />}
                     title="No dates ahead"

@@ -19,7 +19,7 @@ const DELETED_ITEMS: { icon: IconName; label: string }[] = [
     { icon: "users", label: "Everyone in your family list" },
     { icon: "bell", label: "All reminders" },
     { icon: "camera", label: "Passport photos and print sheets" },
-    { icon: "list-check", label: "Quiz results, fees, checklists and settings" },
+    { icon: "list-check", label: "Your progress and settings" },
 ]
 
 export function DeleteAllDataSheet({ onDeleted, onClose }: DeleteAllDataSheetProps): ReactElement {
@@ -71,7 +71,7 @@ export function DeleteAllDataSheet({ onDeleted, onClose }: DeleteAllDataSheetPro
                 />
             ) : (
                 <Stack>
-                    <Text color="secondaryText">There’s no backup, so you can’t undo this.</Text>
+                    <Text color="secondaryText">You can’t undo this. It erases:</Text>
                     <Stack gap="ms">
                         {DELETED_ITEMS.map(({ icon, label }) => (
                             <Row key={label} gap="ms">
@@ -83,7 +83,7 @@ export function DeleteAllDataSheet({ onDeleted, onClose }: DeleteAllDataSheetPro
                         ))}
                     </Stack>
                     <Notice
-                        title="Copies outside RenewBy remain"
+                        title="Other copies remain"
                         message="Anything you saved to Photos or added to a calendar stays there."
                     />
                 </Stack>
