@@ -17,7 +17,7 @@ export function ContactsScreen(): ReactElement {
     const [topic, setTopic] = useState<(typeof TOPICS)[number]["value"]>("passports")
     const { phones } = contacts
     return (
-        <Screen header={<ScreenHeader title="State Department" />}>
+        <Screen header={<ScreenHeader title="Contacts" />}>
             <SegmentedControl label="Topic" options={TOPICS} value={topic} onChange={setTopic} />
             {topic === "passports" ? (
                 <>
