@@ -55,3 +55,11 @@ test("a failure to share the steps is shown", async () => {
     await press("Share these steps")
     expect(screen.getByText("Couldn’t open sharing. Try again.")).toBeOnTheScreen()
 })
+
+test.each(["Prepare", "More"])("the %s tab leads to the two kinds of consent", async (tabName) => {
+    await renderApp()
+    await openTab(tabName)
+    await press(/^Minor consent/)
+    const kindPattern = /^To (get a child’s passport|travel with a child)/
+    expect(screen.getAllByRole("button", { name: kindPattern })).toHaveLength(2)
+})

@@ -46,8 +46,9 @@ test("Acceptance check 11: the copied letter has no remaining placeholders", asy
     expect(system.clipboardText).toContain(
         [
             "I, Ben Lopez, am a parent or legal guardian of Leo Lopez, born September 2, 2018.",
-            "I know that my child is leaving the United States with the other parent, Ana Lopez (phone 512-555-0142), and I give my permission for this trip.",
+            "I know that my child is leaving the United States with the other parent, Ana Lopez, and I give my permission for this trip.",
             "They will travel to Portugal, leaving on March 10, 2027 and returning on March 20, 2027. The purpose of the trip is: vacation.",
+            "The traveling parent can be reached at 512-555-0142.",
         ].join("\n\n"),
     )
     expect(system.clipboardText).not.toMatch(/[{}[\]]/)

@@ -7,7 +7,7 @@ export interface GuideStep {
 }
 
 /** How the parents of a child under 16 consent to a passport in one situation. */
-export interface ConsentGuide {
+interface ConsentGuide {
     /** The answer to "Which describes you?". */
     answer: string
     /** The paper that the situation needs. */

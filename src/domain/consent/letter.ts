@@ -49,8 +49,8 @@ const BLANK_LABELS: Record<LetterField, string> = {
     secondParentPhone: "phone number",
     destination: "destination",
     purpose: "purpose",
-    departureDate: "first day",
-    returnDate: "last day",
+    departureDate: "start date",
+    returnDate: "end date",
 }
 
 const DATE_FIELDS: LetterField[] = ["childDob", "departureDate", "returnDate"]
@@ -61,6 +61,7 @@ const LETTER_DATE_FORMAT = new Intl.DateTimeFormat("en-US", {
     year: "numeric",
     month: "long",
     day: "numeric",
+    calendar: "gregory",
     timeZone: "UTC",
 })
 

@@ -10,7 +10,7 @@ export interface Household {
     adults: Profile[]
 }
 
-export interface LetterPrefill {
+interface LetterPrefill {
     values: LetterValues
     hasSecondParent: boolean
 }
