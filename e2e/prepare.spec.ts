@@ -16,8 +16,8 @@ test("a profile leads through the quiz, fee and checklist to a copied address", 
     await press(page, /^Take quiz/)
     await answerQuestion(page, /^I have it/)
     await answerQuestion(page, /^New name, with a document/)
-    await answerQuestion(page, /^In the U\.S\./)
-    await answerQuestion(page, /^Later, or no trip/)
+    await press(page, "In the U.S.", "radio")
+    await press(page, "Later or none", "radio")
     await press(page, "Continue to fees")
 
     await expect(page.getByRole("radio", { name: "Memo, Maya Rivera 04/18/1988" })).toBeVisible()

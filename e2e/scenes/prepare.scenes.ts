@@ -42,7 +42,7 @@ defineScene("fees-longest-amount", MAIL_SCENARIOS, async (page) => {
 })
 defineScene("fees-other-route", MAIL_SCENARIOS, async (page) => {
     await openFees(page)
-    await press(page, "Correction", "radio")
+    await press(page, "Correct", "radio")
 })
 defineScene("checklist-nobody", ["onboarded"], openChecklist)
 defineScene("checklist-mail", MAIL_SCENARIOS, openChecklist)

@@ -35,7 +35,7 @@ export const PAPER_COLORS: Record<ColorScheme, typeof lightPaperColors> = {
 export const PAPER_FONT_SIZE = {
     print: 9,
     symbol: 16,
-    minEntry: 14,
+    minEntry: 12,
     maxEntry: 22,
     marker: 28,
 } as const

@@ -21,7 +21,7 @@ const ROUTE_OPTIONS: { value: Route; label: string; fixedDestinationLabel?: stri
     { value: "opr", label: "Online" },
     { value: "ds82", label: "By mail", fixedDestinationLabel: "Renewal" },
     { value: "ds11", label: "In person", fixedDestinationLabel: "New" },
-    { value: "ds5504", label: "Correction" },
+    { value: "ds5504", label: "Correct" },
 ]
 
 export function RoutePicker({

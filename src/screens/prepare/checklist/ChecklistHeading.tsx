@@ -35,7 +35,7 @@ export function ChecklistHeading({ plan, checklist }: ChecklistHeadingProps): Re
                     {SUBMISSION_COPY[plan.submission].checklistTitle}
                 </Text>
                 <Text variant="detail" color="secondaryText">
-                    {formatPlanRoute(plan)} · {doneCount} of {items.length} ready
+                    {`${formatPlanRoute(plan)}\n${doneCount} of ${items.length} ready`}
                 </Text>
             </Stack>
         </Row>

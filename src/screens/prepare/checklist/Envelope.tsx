@@ -58,7 +58,7 @@ export function Envelope({ lines, isExpedited }: EnvelopeProps): ReactElement {
                     />
                 </Svg>
             </Row>
-            <Text variant="bodyStrong" selectable style={[styles.address, { color: paper.ink }]}>
+            <Text variant="detailStrong" selectable style={[styles.address, { color: paper.ink }]}>
                 {lines.join("\n")}
             </Text>
             <View style={styles.footer}>

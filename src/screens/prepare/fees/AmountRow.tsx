@@ -19,7 +19,7 @@ export function AmountRow({ label, amountCents, variant = "body" }: AmountRowPro
             role="group"
             aria-label={`${label}, ${amount}`}
             gap="xs"
-            justify="space-between"
+
             wrap
         >
             <Text
@@ -29,11 +29,14 @@ export function AmountRow({ label, amountCents, variant = "body" }: AmountRowPro
             >
                 {label}
             </Text>
-            <Text variant={variant}>{amount}</Text>
+            <Text variant={variant} style={styles.amount}>
+                {amount}
+            </Text>
         </Row>
     )
 }
 
 const styles = StyleSheet.create({
     label: { flexShrink: 1 },
+    amount: { marginLeft: "auto" },
 })

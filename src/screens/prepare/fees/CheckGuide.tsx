@@ -49,7 +49,7 @@ export function CheckGuide({ plan, memoName, memoDob, onChange }: CheckGuideProp
                     Write it like this
                 </Text>
                 <Text variant="detail" color="secondaryText">
-                    Tap any part for a tip. A money order works too.
+                    Tap any part for a tip.
                 </Text>
             </Stack>
             <DrawnCheck entries={entries} selectedPart={selectedPart} onSelect={setSelectedPart} />

@@ -1,7 +1,7 @@
 import { PAPER_FONT_SIZE } from "../../../config/theme/paper"
 
 /** Approximate advance widths of the handwriting font, in em. Other scripts use a system font. */
-const CHARACTER_WIDTHS = { narrow: 0.33, wide: 0.5, fallback: 1 }
+const CHARACTER_WIDTHS = { narrow: 0.35, wide: 0.5, fallback: 1 }
 
 function getCharacterWidth(character: string): number {
     if (/[\p{Lu}\dmw]/u.test(character)) return CHARACTER_WIDTHS.wide
