@@ -1,6 +1,6 @@
-import { valibotResolver } from "@hookform/resolvers/valibot"
 import { useEffect, useState } from "react"
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form"
+import { createResolver } from "../../../components/form/createResolver"
 import { createLetterSchema } from "../../../domain/consent/letterSchema"
 import { groupByAge, prefillLetter, type Household } from "../../../domain/consent/prefill"
 import {
@@ -32,9 +32,7 @@ export function useLetterDraft(
     const template = hasSecondParent ? fullTemplate : omitSecondParent(fullTemplate)
     const form = useForm({
         defaultValues: prefill.values,
-        resolver: valibotResolver(createLetterSchema(template)),
-        // With the default mode, the resolver skips cross-field checks until every field is valid.
-        criteriaMode: "all",
+        resolver: createResolver(createLetterSchema(template)),
     })
     const { control, trigger, formState } = form
     const { isSubmitted } = formState

@@ -1,10 +1,10 @@
-import { valibotResolver } from "@hookform/resolvers/valibot"
 import { useNavigation } from "@react-navigation/native"
 import { useEffect, useRef, useState, type ReactElement } from "react"
 import { useForm, type FieldErrors } from "react-hook-form"
 import { View, type ScrollView } from "react-native"
 import { Button } from "../../../components/button/Button"
 import { DiscardGuard } from "../../../components/feedback/DiscardGuard"
+import { createResolver } from "../../../components/form/createResolver"
 import { Screen } from "../../../components/layout/Screen"
 import { ScreenHeader } from "../../../components/layout/ScreenHeader"
 import { useServices } from "../../../context/ServicesContext"
@@ -41,7 +41,7 @@ export function ProfileForm({ profile }: ProfileFormProps): ReactElement {
     const [isFinished, setIsFinished] = useState(false)
     const form = useForm<ProfileFormValues, unknown, ProfileInput>({
         defaultValues: profile ?? getInitialFormValues(profiles.getData()),
-        resolver: valibotResolver(createProfileFormSchema(useToday())),
+        resolver: createResolver(createProfileFormSchema(useToday())),
     })
     const { isDirty, isSubmitting } = form.formState
 
