@@ -39,7 +39,7 @@ const DANIEL: SamplePerson = {
 const ROSA: SamplePerson = { name: "Rosa Rivera", dob: "1955-03-04", monthsLeft: -85 }
 const SAM: SamplePerson = {
     name: "Sam Okafor",
-    dob: "2003-07-21",
+    dob: "1997-07-21",
     passportType: "card",
     monthsLeft: 19,
 }

@@ -1,8 +1,7 @@
 import feeTable from "../data/fees.json"
 import { formatAmountInFigures, formatAmountInWords } from "./amountInWords"
 import type { IsoDate } from "./dates"
-
-const MAX_MEMO_NAME_LENGTH = 60
+import { MAX_NAME_LENGTH } from "./profile"
 
 export type CheckPart = "date" | "payee" | "figures" | "words" | "memo" | "signature"
 
@@ -24,8 +23,8 @@ function normalizeName(name: string): string {
 }
 
 export function getMemoNameError(memoName: string): string | undefined {
-    return [...normalizeName(memoName)].length > MAX_MEMO_NAME_LENGTH
-        ? `Only ${MAX_MEMO_NAME_LENGTH} characters fit on the sample. Write the full name on your check.`
+    return [...normalizeName(memoName)].length > MAX_NAME_LENGTH
+        ? `Only ${MAX_NAME_LENGTH} characters fit on the sample. Write the full name on your check.`
         : undefined
 }
 

@@ -2,6 +2,7 @@ import * as v from "valibot"
 import { countYearsBetween, isoDateSchema, timestampSchema, type IsoDate } from "./dates"
 
 export const MAX_PROFILE_COUNT = 200
+export const MAX_NAME_LENGTH = 60
 export const ADULT_PASSPORT_AGE = 16
 
 export const relationshipSchema = v.picklist(["self", "spouse", "child", "other"])

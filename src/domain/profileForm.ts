@@ -1,9 +1,13 @@
 import * as v from "valibot"
 import type { IsoDate } from "./dates"
 import { suggestExpiryDate } from "./expiry"
-import { passportTypeSchema, relationshipSchema, type ProfileInput } from "./profile"
+import {
+    MAX_NAME_LENGTH,
+    passportTypeSchema,
+    relationshipSchema,
+    type ProfileInput,
+} from "./profile"
 
-const MAX_NAME_LENGTH = 60
 const MAX_NOTES_LENGTH = 1000
 
 export interface ProfileFormValues extends Omit<ProfileInput, "dob" | "expiryDate"> {

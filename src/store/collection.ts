@@ -8,7 +8,7 @@ const newerDocumentSchema = v.object({ version: v.pipe(v.number(), v.gtValue(FOR
 
 export type LoadFailure = "read_error" | "corrupt" | "newer_version"
 
-export interface CollectionState<Data> {
+interface CollectionState<Data> {
     status: "loading" | "ready" | LoadFailure
     data: Data
 }

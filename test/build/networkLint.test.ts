@@ -8,6 +8,8 @@ const BANNED_STATEMENTS = [
     'import { fetch as expoFetch } from "expo/fetch"',
     'import { downloadAsync } from "expo-file-system/legacy"',
     'import { getExpoPushTokenAsync } from "expo-notifications"',
+    'import { UploadTask } from "expo-file-system"',
+    "void file.upload(url)",
     "void fetch(url)",
     "void globalThis.fetch(url)",
     "new XMLHttpRequest()",

@@ -24,7 +24,6 @@ export function SwitchRow({
     isDisabled = false,
 }: SwitchRowProps): ReactElement {
     const { colors } = useTheme()
-    const enabledTrackColor = value ? colors.primary : colors.inputBorder
     return (
         <Touchable
             role="switch"
@@ -47,7 +46,8 @@ export function SwitchRow({
                 style={[
                     styles.track,
                     value && styles.trackOn,
-                    { backgroundColor: isDisabled ? colors.divider : enabledTrackColor },
+                    isDisabled && styles.trackDisabled,
+                    { backgroundColor: value ? colors.primary : colors.inputBorder },
                 ]}
             >
                 <View style={[styles.thumb, { backgroundColor: colors.background }]} />
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     },
     track: { width: 52, padding: 3, borderRadius: RADIUS.pill },
     trackOn: { alignItems: "flex-end" },
+    trackDisabled: { opacity: 0.4 },
     thumb: { width: 26, height: 26, borderRadius: RADIUS.pill },
 })

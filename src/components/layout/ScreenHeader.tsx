@@ -35,7 +35,8 @@ export function ScreenHeader({
                 <Text
                     variant="subheading"
                     role="heading"
-                    numberOfLines={1}
+                    numberOfLines={2}
+                    align="center"
                     maxFontSizeMultiplier={1.5}
                     style={styles.title}
                 >
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.xs,
     },
     side: { flexGrow: 1, flexShrink: 0, minWidth: MIN_TOUCH_SIZE + SPACING.lg },
-    trailing: { alignItems: "flex-end", paddingRight: SPACING.ms },
+    trailing: { alignItems: "flex-end", paddingRight: SPACING.md },
     title: { flexShrink: 1 },
 })

@@ -2,40 +2,23 @@ import type { ReactElement } from "react"
 import packageJson from "../../../package.json"
 import { CopyRow } from "../../components/cards/CopyRow"
 import { ListRow } from "../../components/cards/ListRow"
-import { Illustration } from "../../components/feedback/Illustration"
+import { BrandMark } from "../../components/feedback/BrandMark"
 import { Notice } from "../../components/feedback/Notice"
-import { PassportShape } from "../../components/feedback/PassportShape"
-import { ProgressRing } from "../../components/feedback/ProgressRing"
 import { Screen } from "../../components/layout/Screen"
 import { ScreenHeader } from "../../components/layout/ScreenHeader"
 import { Section } from "../../components/layout/Section"
 import { Stack } from "../../components/layout/Stack"
 import { Text } from "../../components/typography/Text"
-import { useTheme } from "../../context/ThemeContext"
 import contacts from "../../data/contacts.json"
 import { DATA_SETS } from "../../domain/dataSets"
 import { useFormats } from "../../hooks/useFormats"
 
 export function AboutScreen(): ReactElement {
-    const { colors } = useTheme()
     const { formatDate } = useFormats()
     return (
         <Screen header={<ScreenHeader title="About" />}>
             <Stack gap="ms" align="center">
-                <ProgressRing fraction={0.75} size={96}>
-                    <Illustration
-                        label="A passport"
-                        viewBoxWidth={60}
-                        viewBoxHeight={84}
-                        maxWidth={38}
-                    >
-                        <PassportShape
-                            transform="translate(30 42)"
-                            coverColor={colors.primary}
-                            detailColor={colors.onPrimary}
-                        />
-                    </Illustration>
-                </ProgressRing>
+                <BrandMark size={96} />
                 <Stack gap="xxs">
                     <Text variant="heading" role="heading" align="center">
                         RenewBy

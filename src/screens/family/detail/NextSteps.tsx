@@ -3,8 +3,9 @@ import type { ReactElement } from "react"
 import { ListRow } from "../../../components/cards/ListRow"
 import { Section } from "../../../components/layout/Section"
 import { useStores } from "../../../context/StoresContext"
+import { formatPlanRoute, getApplicationPlan } from "../../../domain/applicationPlan"
 import type { Profile } from "../../../domain/profile"
-import { formatRoute } from "../../../domain/route"
+import { useToday } from "../../../hooks/useClock"
 import { usePersonRecord } from "../../../hooks/useStoredData"
 
 interface NextStepsProps {
@@ -14,6 +15,7 @@ interface NextStepsProps {
 export function NextSteps({ profile }: NextStepsProps): ReactElement {
     const navigation = useNavigation()
     const session = usePersonRecord(useStores().quizSessions, profile)
+    const today = useToday()
     const profileId = profile.id
     return (
         <Section title="Next steps">
@@ -21,7 +23,9 @@ export function NextSteps({ profile }: NextStepsProps): ReactElement {
                 <ListRow
                     icon="circle-check"
                     tone="success"
-                    title={formatRoute(session.route)}
+                    title={formatPlanRoute(
+                        getApplicationPlan({ profile, quizSession: session, today }),
+                    )}
                     detail="Your last quiz result"
                     onPress={() =>
                         navigation.navigate("QuizResult", { profileId, answers: session.answers })
