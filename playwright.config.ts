@@ -37,10 +37,10 @@ export default defineConfig<SceneOptions>({
     ],
     webServer: {
         // A production build of the preview loads several times faster than the dev server's bundle.
-        command: `expo export dev --platform web && expo serve dev --port ${port}`,
+        command: `expo export dev --platform web && expo serve dev/dist --port ${port}`,
         url: baseURL,
         reuseExistingServer: !process.env.CI,
-        timeout: 600_000,
+        timeout: 300_000,
         env: { EXPO_OFFLINE: "1" },
     },
 })

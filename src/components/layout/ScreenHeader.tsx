@@ -15,6 +15,9 @@ interface ScreenHeaderProps {
     action?: ReactNode
 }
 
+/** Equal on both sides, which centers the title. */
+const MIN_SIDE_WIDTH = MIN_TOUCH_SIZE + SPACING.lg
+
 export function ScreenHeader({
     title,
     leading = "back",
@@ -25,11 +28,13 @@ export function ScreenHeader({
     return (
         <View style={styles.header}>
             <View style={styles.side}>
-                <IconButton
-                    icon={leading === "back" ? "chevron-left" : "xmark"}
-                    label={leading === "back" ? "Go back" : "Close"}
-                    onPress={onLeadingPress ?? (() => navigation.goBack())}
-                />
+                <View style={styles.leading}>
+                    <IconButton
+                        icon={leading === "back" ? "chevron-left" : "xmark"}
+                        label={leading === "back" ? "Go back" : "Close"}
+                        onPress={onLeadingPress ?? (() => navigation.goBack())}
+                    />
+                </View>
             </View>
             {title !== undefined && (
                 <Text
@@ -43,7 +48,9 @@ export function ScreenHeader({
                     {title}
                 </Text>
             )}
-            <View style={[styles.side, styles.trailing]}>{action}</View>
+            <View style={styles.side}>
+                <View style={styles.trailing}>{action}</View>
+            </View>
         </View>
     )
 }
@@ -55,7 +62,8 @@ const styles = StyleSheet.create({
         gap: SPACING.sm,
         paddingVertical: SPACING.xs,
     },
-    side: { flexGrow: 1, flexShrink: 0, minWidth: MIN_TOUCH_SIZE + SPACING.lg },
-    trailing: { alignItems: "flex-end", paddingRight: SPACING.md },
+    side: { flexGrow: 1, flexShrink: 0 },
+    leading: { minWidth: MIN_SIDE_WIDTH },
+    trailing: { minWidth: MIN_SIDE_WIDTH, alignItems: "flex-end", paddingRight: SPACING.md },
     title: { flexShrink: 1 },
 })
