@@ -13,7 +13,14 @@ export interface SearchEntry {
 
 const ALIASES_BY_ISO2: Record<string, string[]> = countryAliases.aliasesByIso2
 const SAINT_SPELLINGS = ["saint", "st", "sint"]
-const STOP_WORDS = ["the", "and", "of"]
+const SCHENGEN_TERM = "Schengen area, Europe"
+/** Words that surround a name, as in "Republic of Panama" and "the Fiji Islands". */
+const STOP_WORDS = (
+    "the and of city island islands mainland sar " +
+    "federal islamic kingdom republic socialist state"
+).split(" ")
+/** A shorter query, such as "US", is inside many unrelated names. */
+const MIN_INFIX_LENGTH = 3
 
 function splitWords(text: string): string[] {
     return normalizeSearchText(text).split(" ").filter(Boolean)
@@ -60,7 +67,16 @@ export function createSearchIndex(countries: Country[]): SearchEntry[] {
         ...createEntries(countries, ({ city, postStatus }) =>
             postStatus === "open" ? [] : [city],
         ),
+        ...createEntries(countries, ({ isSchengen }) => (isSchengen ? [SCHENGEN_TERM] : [])),
     ]
+}
+
+function isInsideName({ term, country }: SearchEntry, queryKey: string): boolean {
+    return (
+        queryKey.length >= MIN_INFIX_LENGTH &&
+        term === country.name &&
+        normalizeSearchText(term).includes(queryKey)
+    )
 }
 
 /** Ranks exact matches, then prefixes, then matches inside a word of the country's name. */
@@ -73,7 +89,7 @@ function matchKey(index: SearchEntry[], queryKey: string): SearchEntry[] {
         if (matchIndex === -1) continue
         if (entry.isWholeTerm && entry.key === queryKey) exactEntries.push(entry)
         else if (matchIndex === 0) prefixEntries.push(entry)
-        else if (entry.term === entry.country.name) infixEntries.push(entry)
+        else if (isInsideName(entry, queryKey)) infixEntries.push(entry)
     }
     return exactEntries.concat(prefixEntries, infixEntries)
 }
@@ -91,13 +107,21 @@ function matchEveryWord(index: SearchEntry[], words: string[]): SearchEntry[] {
     return entries.filter(({ country }) => countrySets.every((set) => set.has(country)))
 }
 
+/** Matches `query` as a phrase, else word by word, else by its part after the last comma. */
+function matchQuery(index: SearchEntry[], query: string): SearchEntry[] {
+    const words = splitWords(query)
+    if (words.length === 0) return []
+    const phraseEntries = matchKey(index, words.join(""))
+    if (phraseEntries.length > 0) return phraseEntries
+    const wordEntries = matchEveryWord(index, words)
+    if (wordEntries.length > 0 || !query.includes(",")) return wordEntries
+    return matchQuery(index, query.slice(query.lastIndexOf(",") + 1))
+}
+
 /** Returns the best entry of each country that matches `query`, best match first. */
 export function querySearchIndex(index: SearchEntry[], query: string): SearchEntry[] {
-    const words = splitWords(query)
-    const phraseEntries = matchKey(index, words.join(""))
-    const entries = phraseEntries.length > 0 ? phraseEntries : matchEveryWord(index, words)
     const entriesByCountry = new Map<Country, SearchEntry>()
-    for (const entry of entries) {
+    for (const entry of matchQuery(index, query)) {
         if (!entriesByCountry.has(entry.country)) entriesByCountry.set(entry.country, entry)
     }
     return [...entriesByCountry.values()]

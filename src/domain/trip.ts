@@ -3,9 +3,14 @@ import { isCountedFromArrival, type Country } from "./country"
 import { addCalendarMonths, type IsoDate } from "./dates"
 import type { PassportType } from "./profile"
 
-export interface TripDates {
+interface TripDates {
     arrivalDate: IsoDate | null
     departureDate: IsoDate | null
+}
+
+export interface PlannedTrip extends TripDates {
+    /** Empty until a date is chosen. */
+    countryName: string
 }
 
 export interface Trip {

@@ -73,6 +73,23 @@ describe("searchCountries", () => {
         ["Democratic Republic of Congo", "CD"],
     ])("accepts words in any order: %j finds %s", expectFirstResult)
 
+    test.each([
+        ["Kingdom of Saudi Arabia", "SA"],
+        ["Islamic Republic of Iran", "IR"],
+        ["Fiji Islands", "FJ"],
+        ["Hong Kong SAR", "HK"],
+        ["Mainland China", "CN"],
+    ])("ignores the words around a name: %j finds %s", expectFirstResult)
+
+    test.each([
+        ["Bordeaux, France", "FR"],
+        ["Sayulita, Nayarit, Mexico", "MX"],
+    ])("uses the country after an unknown town: %j finds %s", expectFirstResult)
+
+    test.each(["Schengen", "Europe"])("lists the Schengen area for %j", (query) => {
+        expect(searchCountries(query)).toEqual(COUNTRIES.filter(({ isSchengen }) => isSchengen))
+    })
+
     test("ranks the host country first for the city of each open post", () => {
         const hosts = COUNTRIES.filter(({ postStatus }) => postStatus === "open")
         expect(hosts.map(({ city }) => searchCountries(city)[0])).toEqual(hosts)
@@ -86,12 +103,17 @@ describe("searchCountries", () => {
         expect(searchCodes("oma")).toEqual(["OM", "RO", "SO"])
     })
 
-    test.each(["Atlantis", "American Samoa", "US Virgin Islands", "New Mexico"])(
-        "returns nothing for %j",
-        (query) => {
-            expect(searchCountries(query)).toEqual([])
-        },
-    )
+    test.each([
+        "Atlantis",
+        "Atlantis,",
+        "US",
+        "USA",
+        "American Samoa",
+        "US Virgin Islands",
+        "Santa Fe, New Mexico",
+    ])("returns nothing for %j", (query) => {
+        expect(searchCountries(query)).toEqual([])
+    })
 
     test("never returns a country twice", () => {
         fc.assert(

@@ -47,14 +47,14 @@ describe("each traveller's line", () => {
         expect(screen.getByText(expectedText)).toBeOnTheScreen()
     })
 
-    test("a passport issued under 16 is applied for again in person", async () => {
+    test("a passport issued under 16 is applied for in person", async () => {
         const child = buildProfile({
             dob: "2018-09-02",
             issueDate: "2022-05-23",
             expiryDate: "2027-05-22",
         })
         await planTrip("Thailand", [child])
-        expect(screen.getByText("Apply again in person by Jan 19, 2027")).toBeOnTheScreen()
+        expect(screen.getByText("Apply in person by Jan 19, 2027")).toBeOnTheScreen()
     })
 
     test("a card holder is told about land and sea entry where the card is valid", async () => {
@@ -65,6 +65,11 @@ describe("each traveller's line", () => {
     test("a card holder is told that the card is not valid elsewhere", async () => {
         await planTrip("France", [buildProfile({ passportType: "card" })])
         expect(screen.getByLabelText(/Book needed.*isn’t valid for this trip/)).toBeOnTheScreen()
+    })
+
+    test("a card holder is told to apply for a book", async () => {
+        await planTrip("France", [buildProfile({ passportType: "card" })])
+        expect(screen.getByText("Apply for a book by Jan 19, 2027")).toBeOnTheScreen()
     })
 
     test("a rule without a number asks the user to read it", async () => {
@@ -116,6 +121,16 @@ describe("the trip dates", () => {
         expect(screen.getAllByText("Choose date")).toHaveLength(2)
     })
 
+    test("are cleared by Delete all data", async () => {
+        await planTrip("Thailand", [])
+        await openTab("More")
+        await press("Delete all data")
+        await press("Delete everything")
+        await openTab("Directory")
+        await openCountry("Thailand")
+        expect(screen.getAllByText("Choose date")).toHaveLength(2)
+    })
+
     test("an arrival after the departure replaces the results with an error", async () => {
         const services = await planTrip("Thailand", [buildProfile()])
         await pickDate(services, "Arrive", "2027-03-21")
@@ -129,6 +144,31 @@ describe("the trip dates", () => {
         services.clock.setTime("2027-01-11T08:00")
         await setAppState("active")
         expect(screen.getByText(/That day has passed/)).toBeOnTheScreen()
+    })
+})
+
+describe("the consent letter", () => {
+    const child = buildProfile({ relationship: "child", dob: "2018-09-02" })
+
+    test("is not offered to a family of adults", async () => {
+        await planTrip("Thailand", [buildProfile()])
+        expect(screen.queryByText("Write a consent letter")).toBeNull()
+    })
+
+    test("names the country that it was opened from", async () => {
+        await planTrip("Thailand", [child])
+        await press("Go back")
+        await openCountry("France")
+        await press(/^Write a consent letter/)
+        await press(/^With one parent/)
+        expect(screen.getByLabelText("Destination")).toHaveDisplayValue("France")
+    })
+
+    test("for repeated land crossings is not prefilled with the trip", async () => {
+        await planTrip("Thailand", [child])
+        await press(/^Write a consent letter/)
+        await press(/^Repeated land crossings/)
+        expect(screen.getByLabelText("Destination")).toHaveDisplayValue("")
     })
 })
 

@@ -1,6 +1,12 @@
 import { countYearsBetween, type IsoDate } from "../dates"
 import type { Profile } from "../profile"
-import { EMPTY_LETTER_VALUES, type ConsentTemplate, type LetterValues } from "./templates"
+import type { PlannedTrip } from "../trip"
+import {
+    EMPTY_LETTER_VALUES,
+    isForRepeatedTrips,
+    type ConsentTemplate,
+    type LetterValues,
+} from "./templates"
 
 const AGE_OF_MAJORITY = 18
 const PARENT_RELATIONSHIP = "parent"
@@ -63,6 +69,16 @@ export function prefillLetter(
         },
         hasSecondParent:
             template.companion === "other_adult" || (companion !== undefined && !isCompanionParent),
+    }
+}
+
+/** Maps the trip's `arrivalDate` and `departureDate` to the letter's departure and return. */
+export function prefillTrip(template: ConsentTemplate, trip: PlannedTrip): Partial<LetterValues> {
+    if (isForRepeatedTrips(template)) return {}
+    return {
+        destination: trip.countryName,
+        departureDate: trip.arrivalDate ?? "",
+        returnDate: trip.departureDate ?? "",
     }
 }
 

@@ -45,6 +45,10 @@ export function getTemplate(templateId: string): ConsentTemplate {
     return template
 }
 
+export function isForRepeatedTrips({ id }: ConsentTemplate): boolean {
+    return id === "land_crossings"
+}
+
 /** Returns `template` without the second parent's fields, for a letter that one parent signs. */
 export function omitSecondParent(template: ConsentTemplate): ConsentTemplate {
     const fields = template.fields.filter(

@@ -6,18 +6,18 @@ import { Screen } from "../../components/layout/Screen"
 import { Stack } from "../../components/layout/Stack"
 import { SPACING } from "../../config/theme/metrics"
 import { COUNTRIES, isBlankQuery, matchCountries } from "../../domain/countries"
+import { clearPlannedTrip } from "../../hooks/usePlannedTrip"
 import type { DirectoryScreenProps } from "../../navigation/routes"
 import { CountryList } from "./CountryList"
 import { NoResults } from "./NoResults"
-import { clearTripDates } from "./tripDatesStore"
 
 export function CountriesScreen({ navigation }: DirectoryScreenProps<"Countries">): ReactElement {
     const [query, setQuery] = useState("")
     const matches = useMemo(() => matchCountries(query), [query])
     const isSearching = !isBlankQuery(query)
 
-    // This screen is the root of its tab, so the trip dates live exactly as long as the tab.
-    useEffect(() => clearTripDates, [])
+    // This screen is the root of its tab, and Delete all data remounts every tab.
+    useEffect(() => clearPlannedTrip, [])
 
     function openCountry(iso2: string): void {
         Keyboard.dismiss()

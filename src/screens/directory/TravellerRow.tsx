@@ -10,12 +10,14 @@ import { Icon, type IconName } from "../../components/typography/Icon"
 import { Text } from "../../components/typography/Text"
 import type { Tone } from "../../config/theme/colors"
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../config/theme/metrics"
+import { useStores } from "../../context/StoresContext"
 import { useTheme } from "../../context/ThemeContext"
 import type { Profile } from "../../domain/profile"
 import { checkTrip, type Trip, type TripStatus } from "../../domain/trip"
 import { getTravelWindow, selectTripService } from "../../domain/tripService"
 import { useToday } from "../../hooks/useClock"
 import { useFormats } from "../../hooks/useFormats"
+import { usePersonRecord } from "../../hooks/useStoredData"
 import { describeCheck, describeService } from "./travellerText"
 
 interface TravellerRowProps {
@@ -35,7 +37,8 @@ export function TravellerRow({ profile, trip }: TravellerRowProps): ReactElement
     const { colors } = useTheme()
     const { formatDate } = useFormats()
     const today = useToday()
-    const { name, passportType, expiryDate } = profile
+    const quizSession = usePersonRecord(useStores().quizSessions, profile)
+    const { id: profileId, name, passportType, expiryDate } = profile
     const check = checkTrip({ ...trip, passportType, expiryDate })
     const chip = STATUS_CHIPS[check.status]
     const explanation = describeCheck(profile, trip, check, today, formatDate)
@@ -72,13 +75,22 @@ export function TravellerRow({ profile, trip }: TravellerRowProps): ReactElement
         today,
         formatDate,
     )
-    const travelWindow = getTravelWindow(trip.arrivalDate, today)
+
+    function openQuiz(): void {
+        const travelWindow = getTravelWindow(trip.arrivalDate, today)
+        if (quizSession?.answers.travelWindow === travelWindow) {
+            navigation.navigate("QuizResult", { profileId, answers: quizSession.answers })
+        } else {
+            navigation.navigate("Quiz", { profileId, travelWindow })
+        }
+    }
+
     return (
         <Touchable
             role="button"
             aria-label={`${summaryLabel} ${service.title}. ${service.detail}`}
-            accessibilityHint="Opens the quiz that finds how to apply"
-            onPress={() => navigation.navigate("Quiz", { profileId: profile.id, travelWindow })}
+            accessibilityHint="Shows how to apply"
+            onPress={openQuiz}
             style={rowStyle}
         >
             {summary}

@@ -9,13 +9,14 @@ import { Section } from "../../components/layout/Section"
 import { Stack } from "../../components/layout/Stack"
 import { Text } from "../../components/typography/Text"
 import { SPACING } from "../../config/theme/metrics"
+import { groupByAge } from "../../domain/consent/prefill"
 import type { Country } from "../../domain/country"
 import { validateTripDates } from "../../domain/trip"
 import { useToday } from "../../hooks/useClock"
+import { clearPlannedTrip, updatePlannedTrip, usePlannedTrip } from "../../hooks/usePlannedTrip"
 import { useProfiles } from "../../hooks/useStoredData"
 import { RequirementCard } from "./RequirementCard"
 import { TravellerRow } from "./TravellerRow"
-import { clearTripDates, updateTripDates, useTripDates } from "./tripDatesStore"
 
 interface TripCheckSectionProps {
     country: Country
@@ -29,12 +30,19 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
     const { fontScale } = useWindowDimensions()
     const today = useToday()
     const profiles = useProfiles()
-    const { arrivalDate, departureDate } = useTripDates()
+    const { arrivalDate, departureDate } = usePlannedTrip()
     const errors = validateTripDates({ arrivalDate, departureDate }, today)
     const isValid = Object.keys(errors).length === 0
     const trip =
         isValid && arrivalDate && departureDate ? { country, arrivalDate, departureDate } : null
     const fieldStyle = [styles.field, { flexBasis: MIN_DATE_FIELD_WIDTH * fontScale }]
+    const hasChildren = groupByAge(profiles, today).children.length > 0
+    const countryName = country.name
+
+    function openLetterTemplates(): void {
+        updatePlannedTrip({ countryName })
+        navigation.navigate("ConsentTemplates", {})
+    }
 
     return (
         <Section title="Can we go?">
@@ -46,7 +54,9 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
                             value={arrivalDate}
                             minimumDate={today}
                             error={errors.arrivalDate}
-                            onChange={(date) => updateTripDates({ arrivalDate: date })}
+                            onChange={(date) =>
+                                updatePlannedTrip({ countryName, arrivalDate: date })
+                            }
                         />
                     </View>
                     <View style={fieldStyle}>
@@ -55,14 +65,16 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
                             value={departureDate}
                             minimumDate={arrivalDate ?? today}
                             error={errors.departureDate}
-                            onChange={(date) => updateTripDates({ departureDate: date })}
+                            onChange={(date) =>
+                                updatePlannedTrip({ countryName, departureDate: date })
+                            }
                         />
                     </View>
                 </Row>
                 {country.isSchengen && (
                     <Text variant="caption" color="secondaryText">
-                        Visiting several Schengen countries? Use the days you enter and leave the
-                        area.
+                        The Schengen area is a group of European countries with one outer border.
+                        Use the days you enter and leave it.
                     </Text>
                 )}
                 <RequirementCard country={country} trip={trip} />
@@ -71,6 +83,14 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
                 profiles.map((profile) => (
                     <TravellerRow key={profile.id} profile={profile} trip={trip} />
                 ))}
+            {trip && hasChildren && (
+                <ListRow
+                    icon="file-signature"
+                    title="Write a consent letter"
+                    detail="For a child who travels without both parents"
+                    onPress={openLetterTemplates}
+                />
+            )}
             {profiles.length === 0 && (
                 <ListRow
                     icon="user-plus"
@@ -84,7 +104,7 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
                     This checks passport validity only, not&nbsp;visas.
                 </Text>
                 {(arrivalDate !== null || departureDate !== null) && (
-                    <Button variant="text" label="Clear dates" onPress={clearTripDates} />
+                    <Button variant="text" label="Clear dates" onPress={clearPlannedTrip} />
                 )}
             </Row>
         </Section>

@@ -66,13 +66,14 @@ export function describeService(
     today: IsoDate,
     formatDate: FormatDate,
 ): { title: string; detail: string } {
-    const action = wasIssuedUnder16(profile) ? "Apply again in person" : "Apply"
+    const product = profile.passportType === "card" ? " for a book" : ""
     if (service.name === "agency") {
         return {
             title: "Ask for an agency appointment",
-            detail: `Mail could be too slow. ${action} at a passport agency, within ${processingTimes.agencyAppointmentDays} days of travel.`,
+            detail: `Mail could be too slow. Apply${product} at a passport agency, within ${processingTimes.agencyAppointmentDays} days of travel.`,
         }
     }
+    const action = `Apply${product}${wasIssuedUnder16(profile) ? " in person" : ""}`
     const deadline =
         service.applyByDate === today ? "today" : `by ${formatDate(service.applyByDate)}`
     return { title: `${SERVICE_LABELS[service.name]} still fits`, detail: `${action} ${deadline}` }

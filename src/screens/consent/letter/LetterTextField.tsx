@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
-import { useController } from "react-hook-form"
+import { useFormContext } from "react-hook-form"
 import type { TextInputProps } from "react-native"
-import { TextField } from "../../../components/form/TextField"
+import { ControlledTextField } from "../../../components/form/ControlledTextField"
 import type { LetterField, LetterValues } from "../../../domain/consent/templates"
 
 interface LetterTextFieldProps {
@@ -17,15 +17,7 @@ const INPUT_PROPS = {
     phrase: { autoCapitalize: "none" },
 } satisfies Record<string, TextInputProps>
 
-export function LetterTextField({ name, kind, ...fieldProps }: LetterTextFieldProps): ReactElement {
-    const { field, fieldState } = useController<LetterValues>({ name })
-    return (
-        <TextField
-            {...fieldProps}
-            {...INPUT_PROPS[kind]}
-            value={field.value}
-            onChangeText={field.onChange}
-            error={fieldState.error?.message}
-        />
-    )
+export function LetterTextField({ kind, ...fieldProps }: LetterTextFieldProps): ReactElement {
+    const { control } = useFormContext<LetterValues>()
+    return <ControlledTextField control={control} {...fieldProps} {...INPUT_PROPS[kind]} />
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { isForRepeatedTrips } from "../../../domain/consent/templates"
 import { useToday } from "../../../hooks/useClock"
 import { FormSection } from "./FormSection"
 import { LetterDateField } from "./LetterDateField"
@@ -15,6 +16,8 @@ const SINGLE_TRIP_LABELS = {
     destinationHint: "Name every country they’ll visit.",
     departureDate: "Departure date",
     returnDate: "Return date",
+    departureHint: "The day they leave the U.S., even if they land a day later.",
+    returnHint: "The day they’re back in the U.S.",
 } as const
 
 const REPEATED_TRIP_LABELS = {
@@ -23,12 +26,13 @@ const REPEATED_TRIP_LABELS = {
     destinationHint: "Canada or Mexico.",
     departureDate: "First day covered",
     returnDate: "Last day covered",
+    departureHint: undefined,
+    returnHint: undefined,
 } as const
 
 export function TripSection({ draft }: TripSectionProps): ReactElement {
     const today = useToday()
-    const labels =
-        draft.template.id === "land_crossings" ? REPEATED_TRIP_LABELS : SINGLE_TRIP_LABELS
+    const labels = isForRepeatedTrips(draft.template) ? REPEATED_TRIP_LABELS : SINGLE_TRIP_LABELS
     return (
         <FormSection title={labels.title} icon={labels.icon}>
             <LetterTextField
@@ -43,10 +47,15 @@ export function TripSection({ draft }: TripSectionProps): ReactElement {
                 label="Purpose"
                 hint="For example, vacation or visiting family."
             />
-            <LetterDateField name="departureDate" label={labels.departureDate} />
+            <LetterDateField
+                name="departureDate"
+                label={labels.departureDate}
+                hint={labels.departureHint}
+            />
             <LetterDateField
                 name="returnDate"
                 label={labels.returnDate}
+                hint={labels.returnHint}
                 initialDate={draft.values.departureDate || today}
                 minimumDate={today}
             />

@@ -2,13 +2,19 @@ import { useEffect, useState } from "react"
 import { useForm, useWatch, type UseFormReturn } from "react-hook-form"
 import { createResolver } from "../../../components/form/createResolver"
 import { createLetterSchema } from "../../../domain/consent/letterSchema"
-import { groupByAge, prefillLetter, type Household } from "../../../domain/consent/prefill"
+import {
+    groupByAge,
+    prefillLetter,
+    prefillTrip,
+    type Household,
+} from "../../../domain/consent/prefill"
 import {
     omitSecondParent,
     type ConsentTemplate,
     type LetterValues,
 } from "../../../domain/consent/templates"
 import { useToday } from "../../../hooks/useClock"
+import { usePlannedTrip } from "../../../hooks/usePlannedTrip"
 import { useProfiles } from "../../../hooks/useStoredData"
 
 export interface LetterDraft {
@@ -28,11 +34,14 @@ export function useLetterDraft(
 ): LetterDraft {
     const household = groupByAge(useProfiles(), useToday())
     const [prefill] = useState(() => prefillLetter(fullTemplate, household, profileId))
+    const plannedTrip = usePlannedTrip()
     const [hasSecondParent, setHasSecondParent] = useState(prefill.hasSecondParent)
     const template = hasSecondParent ? fullTemplate : omitSecondParent(fullTemplate)
     const form = useForm({
-        defaultValues: prefill.values,
+        defaultValues: { ...prefill.values, ...prefillTrip(fullTemplate, plannedTrip) },
         resolver: createResolver(createLetterSchema(template)),
+        // The screen scrolls to the first error, which can be a date field that takes no focus.
+        shouldFocusError: false,
     })
     const { control, trigger, formState } = form
     const { isSubmitted } = formState
@@ -44,12 +53,5 @@ export function useLetterDraft(
         else if (values.returnDate !== "") void trigger("returnDate")
     }, [values, isSubmitted, trigger])
 
-    return {
-        form,
-        template,
-        household,
-        values,
-        hasSecondParent,
-        setHasSecondParent,
-    }
+    return { form, template, household, values, hasSecondParent, setHasSecondParent }
 }
