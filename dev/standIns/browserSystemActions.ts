@@ -6,7 +6,7 @@ function describeAction(description: string): Promise<void> {
 }
 
 export const browserSystemActions: SystemActions = {
-    copyText: expoSystemActions.copyText,
+    ...expoSystemActions,
     dialNumber: (phoneNumber) => describeAction(`dial ${phoneNumber}`),
     openSettings: () => describeAction("open its settings for RenewBy"),
     setAppearance(appearance) {

@@ -36,6 +36,10 @@ defineScene("editor-unusual-expiry", ["family"], async (page) => {
     await openEditor(page)
     await pickDate(page, "Expiry date", "2037-05-22")
 })
+defineScene("editor-clears-progress", ["family", "route-mail"], async (page) => {
+    await openEditor(page)
+    await pickDate(page, "Issue date", "2026-12-01")
+})
 defineScene("editor-delete", ["family"], async (page) => {
     await openEditor(page)
     await press(page, "Delete traveller")

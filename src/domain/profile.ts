@@ -62,6 +62,17 @@ export function wasIssuedUnder16(
         : countYearsBetween(profile.dob, profile.expiryDate) < childPassportExpiryAge
 }
 
+export function hasSameDates(
+    profile: Profile,
+    dates: Record<"dob" | "issueDate" | "expiryDate", IsoDate | null>,
+): boolean {
+    return (
+        profile.dob === dates.dob &&
+        profile.issueDate === dates.issueDate &&
+        profile.expiryDate === dates.expiryDate
+    )
+}
+
 export function sortByUrgency(profiles: Profile[]): Profile[] {
     return [...profiles].sort(
         (first, second) => Date.parse(first.expiryDate) - Date.parse(second.expiryDate),

@@ -8,11 +8,13 @@ import { DirectoryNavigator } from "./DirectoryNavigator"
 import type { RootScreenProps, TabParams } from "./routes"
 import { TabBar } from "./TabBar"
 import { useReminderTaps } from "./useReminderTaps"
+import { useTimeZoneReload } from "./useTimeZoneReload"
 
 const Tab = createBottomTabNavigator<TabParams>()
 
 export function TabNavigator({ navigation }: RootScreenProps<"Tabs">): ReactElement {
     useReminderTaps(navigation)
+    useTimeZoneReload(navigation)
     return (
         <Tab.Navigator
             screenOptions={{ headerShown: false }}

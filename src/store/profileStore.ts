@@ -1,5 +1,6 @@
 import * as v from "valibot"
 import {
+    hasSameDates,
     MAX_PROFILE_COUNT,
     profileSchema,
     type Profile,
@@ -15,11 +16,7 @@ export interface ProfileStore extends Collection<Profile[]> {
 }
 
 function editProfile(profile: Profile, input: ProfileInput, updatedAt: string): Profile {
-    const hasSameDates =
-        profile.dob === input.dob &&
-        profile.issueDate === input.issueDate &&
-        profile.expiryDate === input.expiryDate
-    const passportRevision = profile.passportRevision + (hasSameDates ? 0 : 1)
+    const passportRevision = profile.passportRevision + (hasSameDates(profile, input) ? 0 : 1)
     return { ...profile, ...input, passportRevision, updatedAt }
 }
 

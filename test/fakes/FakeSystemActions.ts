@@ -7,6 +7,8 @@ export class FakeSystemActions implements SystemActions {
     dialedNumbers: string[] = []
     settingsOpenCount = 0
     appearance: Settings["appearance"] = "system"
+    isTimeZoneChanged = false
+    reloadCount = 0
 
     async copyText(text: string): Promise<void> {
         this.clipboardText = text
@@ -23,5 +25,13 @@ export class FakeSystemActions implements SystemActions {
 
     setAppearance(appearance: Settings["appearance"]): void {
         this.appearance = appearance
+    }
+
+    hasTimeZoneChanged(): boolean {
+        return this.isTimeZoneChanged
+    }
+
+    async reloadApp(): Promise<void> {
+        this.reloadCount += 1
     }
 }

@@ -76,6 +76,14 @@ describe("the profile", () => {
         expect(screen.getByText("Renew by Mar 22, 2027")).toBeOnTheScreen()
     })
 
+    test.each(["2027-03-01", "2027-09-22"])(
+        "cites no six-month rule for a card that expires %s",
+        async (expiryDate) => {
+            await openProfile({ passportType: "card", expiryDate })
+            expect(screen.queryByText(/six-month rule/)).toBeNull()
+        },
+    )
+
     test("marks a reminder whose time has passed as Past", async () => {
         await openProfile({ expiryDate: "2027-09-22" })
         expect(screen.getByText("Dec 22, 2026 · Past")).toBeOnTheScreen()

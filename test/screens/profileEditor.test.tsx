@@ -1,6 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
+import { ScrollView, TextInput } from "react-native"
 import { buildProfile } from "../builders/buildProfile"
 import { createFakeServices } from "../fakes/createFakeServices"
+import { withQuizResult } from "../support/prepare"
 import { enterText, pickDate, press, renderApp, settle } from "../support/renderApp"
 
 async function fillNewProfile(services, expiryDate = "2028-03-31") {
@@ -10,8 +12,8 @@ async function fillNewProfile(services, expiryDate = "2028-03-31") {
     await pickDate(services, "Expiry date", expiryDate)
 }
 
-async function openExistingProfile() {
-    const services = await renderApp({ profiles: [buildProfile()] })
+async function openExistingProfile(appOptions = { profiles: [buildProfile()] }) {
+    const services = await renderApp(appOptions)
     await press(/^Ana Lopez/)
     await press("Edit")
     return services
@@ -150,4 +152,58 @@ test("a 201st profile is refused before any input", async () => {
     })
     await press("Add a traveller")
     expect(screen.getByText("Your list is full")).toBeOnTheScreen()
+})
+
+test("a refused save reveals a missing date, and focuses no invalid field below it", async () => {
+    await renderApp()
+    await press("Add your first traveller")
+    await enterText("Full name", "Ana Lopez")
+    await enterText("Last 4 digits of the number (optional)", "12")
+    jest.clearAllMocks()
+    await press("Save")
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 })
+    expect(TextInput.prototype.focus).not.toHaveBeenCalled()
+})
+
+test("a refused save focuses the first invalid field when the dates are valid", async () => {
+    await openExistingProfile()
+    await enterText("Last 4 digits of the number (optional)", "12")
+    jest.clearAllMocks()
+    await press("Save")
+    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1)
+})
+
+test("a form keeps its input while a tapped reminder's profile is edited above it", async () => {
+    const { notifications } = await renderApp({ profiles: [buildProfile()] })
+    await press("Add a traveller")
+    await enterText("Full name", "Ben Lopez")
+    act(() => notifications.tapReminder("ana"))
+    await settle()
+    await press("Edit")
+    await press("Save")
+    expect(screen.getByLabelText("Full name")).toHaveDisplayValue("Ben Lopez")
+})
+
+describe("the warning that new dates clear a person's progress", () => {
+    const WARNING = /^Saving new dates clears/
+
+    test("appears when a date changes", async () => {
+        await pickDate(
+            await openExistingProfile(withQuizResult("ds82")),
+            "Expiry date",
+            "2029-01-15",
+        )
+        expect(screen.getByText(WARNING)).toBeOnTheScreen()
+    })
+
+    test("is absent when another field changes", async () => {
+        await openExistingProfile(withQuizResult("ds82"))
+        await enterText("Notes (optional)", "In the safe")
+        expect(screen.queryByText(WARNING)).toBeNull()
+    })
+
+    test("is absent when there is no progress", async () => {
+        await pickDate(await openExistingProfile(), "Expiry date", "2029-01-15")
+        expect(screen.queryByText(WARNING)).toBeNull()
+    })
 })

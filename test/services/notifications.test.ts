@@ -41,6 +41,7 @@ test("a scheduled reminder is listed with its identifier and time", async () => 
 
 test.each([
     [{ granted: true, canAskAgain: true }, "granted"],
+    [{ granted: true, canAskAgain: true, status: "denied" }, "denied"],
     [{ granted: false, canAskAgain: true }, "undetermined"],
     [{ granted: false, canAskAgain: false }, "denied"],
 ])("the OS response %j is %s", async (response, expected) => {

@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from "expo-splash-screen"
 import { Component, type ReactNode } from "react"
 import { Button } from "../button/Button"
 import { Screen } from "../layout/Screen"
@@ -17,6 +18,11 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
     static getDerivedStateFromError(): ErrorBoundaryState {
         return { hasError: true }
+    }
+
+    /** After an error during launch, the splash screen would cover the fallback. */
+    override componentDidCatch(): void {
+        hideSplashScreen()
     }
 
     override render(): ReactNode {

@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from "react"
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react"
 import {
     Animated,
+    Keyboard,
     KeyboardAvoidingView,
     Modal,
     PanResponder,
@@ -56,6 +57,9 @@ export function BottomSheet({
         inputRange: [0, 1],
         outputRange: [ENTRANCE_DISTANCE, 0],
     })
+
+    // KeyboardAvoidingView does not measure a keyboard that is already open.
+    useEffect(() => Keyboard.dismiss(), [])
 
     return (
         <Modal

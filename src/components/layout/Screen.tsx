@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
 import { use, type ReactElement, type ReactNode, type Ref } from "react"
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native"
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { SPACING } from "../../config/theme/metrics"
 import { useTheme } from "../../context/ThemeContext"
+import { FormScrollView } from "./FormScrollView"
 
 interface ScreenProps {
     children: ReactNode
@@ -41,16 +42,15 @@ export function Screen({
             >
                 {header}
                 {isScrollable ? (
-                    <ScrollView
+                    <FormScrollView
                         ref={scrollRef}
-                        keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[
                             styles.content,
                             !header && styles.contentWithoutHeader,
                         ]}
                     >
                         {children}
-                    </ScrollView>
+                    </FormScrollView>
                 ) : (
                     <View style={styles.fill}>{children}</View>
                 )}

@@ -3,11 +3,11 @@ import { ListRow } from "../../components/cards/ListRow"
 import { CalendarSheet } from "../../components/feedback/CalendarSheet"
 import { EmptyState } from "../../components/feedback/EmptyState"
 import { Notice } from "../../components/feedback/Notice"
+import { PrivacyIllustration } from "../../components/feedback/PrivacyIllustration"
 import { Screen } from "../../components/layout/Screen"
 import { ScreenHeader } from "../../components/layout/ScreenHeader"
 import { Section } from "../../components/layout/Section"
 import { useProfiles } from "../../hooks/useStoredData"
-import { PrivacyIllustration } from "./PrivacyIllustration"
 
 export function PrivacyScreen(): ReactElement {
     const profiles = useProfiles()

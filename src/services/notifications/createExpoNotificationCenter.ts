@@ -6,6 +6,7 @@ import {
     getLastNotificationResponse,
     getNotificationChannelAsync,
     getPermissionsAsync,
+    PermissionStatus,
     requestPermissionsAsync,
     scheduleNotificationAsync,
     setNotificationHandler,
@@ -19,7 +20,10 @@ async function getPermission(): Promise<PermissionState> {
     // Android users can turn off the channel while the app's permission stays granted.
     const channel = await getNotificationChannelAsync(REMINDER_CHANNEL_ID)
     if (channel?.importance === AndroidImportance.NONE) return "denied"
-    return toPermissionState(await getPermissionsAsync())
+    const response = await getPermissionsAsync()
+    // From Android 13 on, only `status` reflects notifications that are off despite the permission.
+    if (response.granted && response.status === PermissionStatus.DENIED) return "denied"
+    return toPermissionState(response)
 }
 
 function subscribeToTaps(listener: (profileId: string) => void): () => void {

@@ -7,4 +7,7 @@ export interface SystemActions {
     openSettings: () => Promise<void>
     /** Applies the theme to native views: dialogs, the share sheet and the keyboard. */
     setAppearance: (appearance: Settings["appearance"]) => void
+    /** Hermes caches the time zone, so `Date` keeps the previous one until `reloadApp`. */
+    hasTimeZoneChanged: () => boolean
+    reloadApp: () => Promise<void>
 }

@@ -1,7 +1,11 @@
+import { reloadAppAsync } from "expo"
 import { setStringAsync } from "expo-clipboard"
 import { openSettings, openURL } from "expo-linking"
+import { getCalendars } from "expo-localization"
 import { Appearance } from "react-native"
 import type { SystemActions } from "./SystemActions"
+
+const launchTimeZone = getCalendars()[0].timeZone
 
 export const expoSystemActions: SystemActions = {
     async copyText(text) {
@@ -13,4 +17,6 @@ export const expoSystemActions: SystemActions = {
     openSettings,
     setAppearance: (appearance) =>
         Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+    hasTimeZoneChanged: () => getCalendars()[0].timeZone !== launchTimeZone,
+    reloadApp: reloadAppAsync,
 }

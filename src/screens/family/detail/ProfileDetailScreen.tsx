@@ -13,10 +13,10 @@ import { RenewalAdvice } from "./RenewalAdvice"
 export function ProfileDetailScreen({
     navigation,
     route,
-}: RootScreenProps<"ProfileDetail">): ReactElement | null {
+}: RootScreenProps<"ProfileDetail">): ReactElement {
     const profile = useProfile(route.params.profileId)
     // After a deletion, this screen stays mounted beneath the editor until the stack pops.
-    if (!profile) return null
+    if (!profile) return <Screen header={<ScreenHeader />}>{null}</Screen>
 
     return (
         <Screen

@@ -16,7 +16,7 @@ export function RenewalAdvice({ profile }: RenewalAdviceProps): ReactElement {
     const status = getPassportStatus(profile.expiryDate, today)
     const firstName = getFirstName(profile.name)
     const renewByText = formatDate(getRenewByDate(profile.expiryDate))
-    const isChildPassport = wasIssuedUnder16(profile)
+    const isCardOnly = profile.passportType === "card"
 
     return (
         <Stack gap="sm">
@@ -31,17 +31,25 @@ export function RenewalAdvice({ profile }: RenewalAdviceProps): ReactElement {
                 <Notice
                     tone="warning"
                     title={`The renew-by date was ${renewByText}`}
-                    message={`Countries with a six-month rule can already turn ${firstName} away.`}
+                    message={
+                        isCardOnly
+                            ? "Apply soon, so the new card arrives before this one expires."
+                            : `Countries with a six-month rule can already turn ${firstName} away.`
+                    }
                 />
             )}
             {(status === "plan_soon" || status === "valid") && (
                 <Notice
                     icon="calendar-check"
                     title={`Renew by ${renewByText}`}
-                    message={`After that, countries with a six-month rule can turn ${firstName} away.`}
+                    message={
+                        isCardOnly
+                            ? "That leaves time for the new card to arrive."
+                            : `After that, countries with a six-month rule can turn ${firstName} away.`
+                    }
                 />
             )}
-            {isChildPassport && (
+            {wasIssuedUnder16(profile) && (
                 <Notice
                     tone="caution"
                     icon="building-columns"
@@ -49,7 +57,7 @@ export function RenewalAdvice({ profile }: RenewalAdviceProps): ReactElement {
                     message="A passport issued under 16 can’t be renewed by mail or online."
                 />
             )}
-            {profile.passportType === "card" && (
+            {isCardOnly && (
                 <Notice
                     tone="caution"
                     icon="plane-slash"

@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native"
+import { StackActions, useNavigation } from "@react-navigation/native"
 import { useEffect, useRef, useState, type ReactElement } from "react"
 import { useForm, type FieldErrors } from "react-hook-form"
-import { View, type ScrollView } from "react-native"
+import { Keyboard, View, type ScrollView } from "react-native"
 import { Button } from "../../../components/button/Button"
 import { DiscardGuard } from "../../../components/feedback/DiscardGuard"
 import { createResolver } from "../../../components/form/createResolver"
@@ -22,6 +22,7 @@ import { DeleteProfileButton } from "./DeleteProfileButton"
 import { ExtraFields } from "./ExtraFields"
 import { PassportFields } from "./PassportFields"
 import { PersonFields } from "./PersonFields"
+import { ProgressResetNotice } from "./ProgressResetNotice"
 
 interface ProfileFormProps {
     /** Undefined for a new profile. */
@@ -42,24 +43,32 @@ export function ProfileForm({ profile }: ProfileFormProps): ReactElement {
     const form = useForm<ProfileFormValues, unknown, ProfileInput>({
         defaultValues: profile ?? getInitialFormValues(profiles.getData()),
         resolver: createResolver(createProfileFormSchema(useToday())),
+        // react-hook-form skips date fields, and would focus a text field far below the first error.
+        shouldFocusError: false,
     })
     const { isDirty, isSubmitting } = form.formState
 
     // Leaving waits for a render, so that DiscardGuard has been switched off.
     useEffect(() => {
-        if (isFinished) navigation.navigate("Tabs", undefined, { pop: true })
+        if (!isFinished) return
+        const isAboveProfile = navigation.getState()?.routes.at(-2)?.name === "ProfileDetail"
+        navigation.dispatch(StackActions.pop(isAboveProfile ? 2 : 1))
     }, [isFinished, navigation])
 
     async function saveProfile(input: ProfileInput): Promise<void> {
         if (await save(profiles.save(profileId, input))) setIsFinished(true)
     }
 
-    function revealErrors(errors: FieldErrors<ProfileFormValues>): void {
+    function scrollToOffset(y: number): void {
+        Keyboard.dismiss()
+        scrollRef.current?.scrollTo({ y })
+    }
+
+    function revealFirstError(errors: FieldErrors<ProfileFormValues>): void {
         showToast("Not saved yet. Check the marked fields.", "error")
-        // react-hook-form focuses an invalid text field itself, but cannot focus a date field.
-        if (errors.name ?? errors.dob) scrollRef.current?.scrollTo({ y: 0 })
-        else if (errors.issueDate ?? errors.expiryDate)
-            scrollRef.current?.scrollTo({ y: passportFieldsY.current })
+        if (errors.name ?? errors.dob) scrollToOffset(0)
+        else if (errors.issueDate ?? errors.expiryDate) scrollToOffset(passportFieldsY.current)
+        else form.setFocus(errors.numberLast4 ? "numberLast4" : "notes")
     }
 
     return (
@@ -72,11 +81,14 @@ export function ProfileForm({ profile }: ProfileFormProps): ReactElement {
                 />
             }
             footer={
-                <Button
-                    label="Save"
-                    isBusy={isSubmitting}
-                    onPress={() => void form.handleSubmit(saveProfile, revealErrors)()}
-                />
+                <>
+                    {profile && <ProgressResetNotice form={form} profile={profile} />}
+                    <Button
+                        label="Save"
+                        isBusy={isSubmitting}
+                        onPress={() => void form.handleSubmit(saveProfile, revealFirstError)()}
+                    />
+                </>
             }
         >
             <PersonFields form={form} />

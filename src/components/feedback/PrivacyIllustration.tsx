@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { Circle, G, Path, Rect } from "react-native-svg"
-import { Illustration } from "../../components/feedback/Illustration"
-import { PassportShape } from "../../components/feedback/PassportShape"
 import { useTheme } from "../../context/ThemeContext"
+import { Illustration } from "./Illustration"
+import { PassportShape } from "./PassportShape"
 
 export function PrivacyIllustration(): ReactElement {
     const { colors } = useTheme()
