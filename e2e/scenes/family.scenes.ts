@@ -20,7 +20,7 @@ defineScene("profile-child", ["family"], (page) => press(page, /^Leo/))
 defineScene("profile-reminders-off", ["family"], (page) => press(page, /^Daniel/))
 defineScene("profile-expired", ["relatives"], (page) => press(page, /^Rosa/))
 defineScene("profile-card-only", ["relatives"], (page) => press(page, /^Sam/))
-defineScene("profile-queued", ["full-list"], (page) => press(page, /^Relative 1,/))
+defineScene("profile-queued", ["full-list"], (page) => press(page, /^Relative 102,/))
 
 defineScene("editor-new", ["onboarded"], (page) => press(page, "Add your first traveller"))
 defineScene("editor-errors", ["onboarded"], async (page) => {

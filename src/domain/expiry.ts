@@ -51,7 +51,7 @@ export function getCountdownParts(countdown: Countdown): { count: number; unit: 
 }
 
 export function formatCountdown(countdown: Countdown | null): string {
-    if (!countdown) return "Expired"
+    if (!countdown) return "Not valid for travel"
     const parts = getCountdownParts(countdown)
     if (parts.length === 0) return "Expires today"
     return parts.map(({ count, unit }) => formatCount(count, unit)).join(" ")

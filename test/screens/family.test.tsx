@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native"
+import { Platform } from "react-native"
 import { buildProfile } from "../builders/buildProfile"
 import { createFakeServices } from "../fakes/createFakeServices"
 import { setAppState } from "../support/appState"
@@ -92,6 +93,12 @@ describe("the profile", () => {
     test("says to apply again in person for a passport issued under 16", async () => {
         await openProfile({ dob: "2015-01-01", issueDate: "2023-04-01" })
         expect(screen.getByText("Apply again in person")).toBeOnTheScreen()
+    })
+
+    test("warns that reminders can be paused only on Android", async () => {
+        await openProfile({})
+        const warning = screen.queryByText("Android can pause reminders")
+        expect(warning !== null).toBe(Platform.OS === "android")
     })
 
     test("turns reminders on in place", async () => {

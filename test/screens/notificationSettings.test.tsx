@@ -52,6 +52,14 @@ test("a reminder that the phone refused is marked as not set", async () => {
     expect(getReminderLabels()[0]).toBe("Feb 10, 2027 · Not set, Ben Lopez · 3 months before")
 })
 
+test("an accepted reminder is marked as not set once permission is withdrawn", async () => {
+    const services = await openNotificationSettings()
+    services.notifications.permission = "denied"
+    await setAppState("active")
+    await settle()
+    expect(getReminderLabels()[0]).toContain("Not set")
+})
+
 test("an empty schedule says so", async () => {
     await openNotificationSettings([])
     expect(screen.getByText("No reminders ahead")).toBeOnTheScreen()

@@ -68,8 +68,8 @@ export function NotificationSettingsScreen(): ReactElement {
                     />
                 )}
             </Stack>
-            <UpcomingReminderList reminders={reminders} />
             {Platform.OS !== "ios" && <AndroidPauseCard />}
+            <UpcomingReminderList reminders={reminders} />
             {isCalendarOpen && (
                 <CalendarSheet profiles={profiles} onClose={() => setIsCalendarOpen(false)} />
             )}

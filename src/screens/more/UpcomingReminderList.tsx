@@ -6,6 +6,7 @@ import { Section } from "../../components/layout/Section"
 import { toIsoDate } from "../../domain/dates"
 import { formatCount } from "../../domain/text"
 import { useFormats } from "../../hooks/useFormats"
+import { useNotificationPermission } from "../../hooks/useNotificationPermission"
 import type { UpcomingReminder } from "./useUpcomingReminders"
 
 interface UpcomingReminderListProps {
@@ -17,10 +18,12 @@ const MAX_ROW_COUNT = 3
 export function UpcomingReminderList({ reminders }: UpcomingReminderListProps): ReactElement {
     const navigation = useNavigation()
     const { formatDate } = useFormats()
+    // Android accepts a reminder without permission, and then does not show it.
+    const isPermitted = useNotificationPermission().permission === "granted"
 
     function formatTitle({ fireAt, state }: UpcomingReminder): string {
         const dateText = formatDate(toIsoDate(new Date(fireAt)))
-        return state === "scheduled" ? dateText : `${dateText} · Not set`
+        return isPermitted && state === "scheduled" ? dateText : `${dateText} · Not set`
     }
 
     return (

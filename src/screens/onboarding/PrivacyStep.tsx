@@ -14,7 +14,7 @@ export function PrivacyStep(): ReactElement {
             />
             <Notice
                 tone="caution"
-                icon="cloud"
+                icon="mobile-screen"
                 title="Nothing is backed up"
                 message="A new phone starts empty. You can add the reminders to your calendar to keep them."
             />

@@ -9,7 +9,7 @@ export function WelcomeStep(): ReactElement {
     return (
         <>
             <Stack align="center">
-                <BrandMark size={132} />
+                <BrandMark size={112} />
                 <Stack gap="xs">
                     <Text
                         variant="display"

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactElement } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 import { useStore } from "zustand"
 import { Button } from "../../../components/button/Button"
+import { ListRow } from "../../../components/cards/ListRow"
 import { CalendarSheet } from "../../../components/feedback/CalendarSheet"
 import { Notice } from "../../../components/feedback/Notice"
 import { ReminderBanner } from "../../../components/feedback/ReminderBanner"
@@ -35,6 +37,7 @@ const STATE_SUFFIXES: Record<TimelineState, string> = {
 }
 
 export function ReminderTimeline({ profile }: ReminderTimelineProps): ReactElement {
+    const navigation = useNavigation()
     const { reminders, profiles } = useStores()
     const { formatDate } = useFormats()
     const save = useSave()
@@ -86,6 +89,16 @@ export function ReminderTimeline({ profile }: ReminderTimelineProps): ReactEleme
                         A phone holds {MAX_PENDING_REMINDERS} reminders at a time. Queued ones are
                         set when you open RenewBy after earlier ones have passed.
                     </Text>
+                )}
+                {Platform.OS !== "ios" && hasAnyLeft && profile.remindersOn && (
+                    <ListRow
+                        icon="circle-pause"
+                        tone="caution"
+                        title="Android can pause reminders"
+                        detail="Change one setting to keep them"
+                        hasDivider={false}
+                        onPress={() => navigation.navigate("NotificationSettings")}
+                    />
                 )}
                 {hasAnyLeft && (
                     <Button

@@ -24,7 +24,7 @@ export function RenewalAdvice({ profile }: RenewalAdviceProps): ReactElement {
                 <Notice
                     tone="error"
                     title={`${firstName} needs a new passport`}
-                    message="Take the quiz to find the right way to get one."
+                    message="Take the quiz to see how to apply."
                 />
             )}
             {status === "renew_now" && (

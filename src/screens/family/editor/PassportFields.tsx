@@ -73,8 +73,8 @@ export function PassportFields({ form }: ProfileFieldsProps): ReactElement {
                     <DateField
                         label={isBoth ? "Book expiry date" : "Expiry date"}
                         hint={
-                            field.value && field.value === suggestedDate
-                                ? "Worked out from the issue date. Check it against the passport."
+                            fieldState.isDirty && field.value === suggestedDate
+                                ? "Based on the issue date. Check the passport."
                                 : undefined
                         }
                         value={field.value}

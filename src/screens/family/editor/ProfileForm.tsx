@@ -65,7 +65,7 @@ export function ProfileForm({ profile }: ProfileFormProps): ReactElement {
     }
 
     function revealFirstError(errors: FieldErrors<ProfileFormValues>): void {
-        showToast("Not saved yet. Check the marked fields.", "error")
+        showToast("Check the marked fields.", "error")
         if (errors.name ?? errors.dob) scrollToOffset(0)
         else if (errors.issueDate ?? errors.expiryDate) scrollToOffset(passportFieldsY.current)
         else form.setFocus(errors.numberLast4 ? "numberLast4" : "notes")
