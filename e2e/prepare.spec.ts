@@ -1,12 +1,7 @@
-import type { Page } from "@playwright/test"
 import { expect, openPreview, openTab, press, test } from "./support/fixtures"
+import { answerQuestions } from "./support/quiz"
 
 const CHECK_PART_HEIGHT_LIMIT = 64
-
-async function answerQuestion(page: Page, answer: RegExp) {
-    await press(page, answer, "radio")
-    await press(page, /^(Next|See the result)$/)
-}
 
 test("a profile leads through the quiz, fee and checklist to a copied address", async ({
     page,
@@ -14,8 +9,7 @@ test("a profile leads through the quiz, fee and checklist to a copied address", 
     await openPreview(page, ["family", "texas"])
     await press(page, /^Maya Rivera/)
     await press(page, /^Take quiz/)
-    await answerQuestion(page, /^I have it/)
-    await answerQuestion(page, /^New name, with a document/)
+    await answerQuestions(page, /^I have it/, /^New name, with a document/)
     await press(page, "In the U.S.", "radio")
     await press(page, "Later or none", "radio")
     await press(page, "Continue to fees")

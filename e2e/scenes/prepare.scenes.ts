@@ -42,7 +42,16 @@ defineScene("fees-longest-amount", MAIL_SCENARIOS, async (page) => {
 })
 defineScene("fees-other-route", MAIL_SCENARIOS, async (page) => {
     await openFees(page)
-    await press(page, "Correct", "radio")
+    await press(page, "In person", "radio")
+})
+defineScene("fees-dates-require-ds11", ["relatives"], async (page) => {
+    await press(page, /^Rosa Rivera/)
+    await press(page, /^Calculate fee/)
+})
+defineScene("checklist-nobody-child", ["onboarded"], async (page) => {
+    await openChecklist(page)
+    await press(page, "In person", "radio")
+    await press(page, "Under 16", "radio")
 })
 defineScene("checklist-nobody", ["onboarded"], openChecklist)
 defineScene("checklist-mail", MAIL_SCENARIOS, openChecklist)

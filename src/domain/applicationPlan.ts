@@ -1,11 +1,17 @@
 import type { IsoDate } from "./dates"
 import type { FeeChoices } from "./feeCalculation"
 import { applyOptionLocks, calculateFees, type FeeOptions, type Fees, type AgeGroup } from "./fees"
-import { selectPathway } from "./pathway"
+import {
+    isCorrectionPossible,
+    listOnlineBlockers,
+    listRenewalBlockers,
+    selectPathway,
+} from "./pathway"
+import { REASON_TEXT } from "./pathwayText"
 import type { PassportType, Profile } from "./profile"
 import { deriveAnswers } from "./profileAnswers"
 import type { QuizAnswers } from "./quizAnswers"
-import type { QuizSession } from "./quizSession"
+import { refreshQuizResult, type QuizResult } from "./quizSession"
 import { formatRoute, ROUTE_LABELS, type Route, type ServiceSpeed } from "./route"
 import { getSubmissionMethod, type SubmissionMethod } from "./submission"
 
@@ -13,7 +19,7 @@ export type PaymentMethod = "none" | "check" | "card" | "embassy"
 
 export interface PlanSources {
     profile?: Profile
-    quizSession?: Pick<QuizSession, "answers" | "route">
+    quizSession?: QuizResult
     choices?: FeeChoices
     today: IsoDate
 }
@@ -21,14 +27,15 @@ export interface PlanSources {
 /** Values that cannot be selected, and the reason shown beside them. */
 interface Restriction<Value> {
     values: Value[]
-    reason: string
+    reason: string | undefined
 }
 
 /** What one person applies for. The calculator, the checklist and the Prepare tab all show it. */
 export interface ApplicationPlan extends FeeOptions {
     /** `default` is a guess, and must not be shown as the user's answer. */
     routeSource: "quiz" | "user" | "default"
-    routeRestriction?: Restriction<Route>
+    quizRoute: Route | undefined
+    routeRestriction: Restriction<Route>
     productRestriction?: Restriction<PassportType>
     answers: QuizAnswers
     speed: ServiceSpeed
@@ -37,21 +44,14 @@ export interface ApplicationPlan extends FeeOptions {
     fees: Fees
 }
 
-function getRouteRestriction(answers: QuizAnswers): Restriction<Route> | undefined {
-    const { currentAge, residence, travelWindow } = answers
-    if (currentAge === "under_16") {
-        return { values: ["opr", "ds82"], reason: "Under 16 can’t renew online or by mail." }
-    }
-    if (currentAge === "16_to_17" || currentAge === "18_to_24") {
-        return { values: ["opr"], reason: "Online renewal is for age 25 and up." }
-    }
-    if (residence === "abroad") {
-        return { values: ["opr"], reason: "Online renewal works only from inside the U.S." }
-    }
-    if (travelWindow === "under_3_weeks" || travelWindow === "3_to_6_weeks") {
-        return { values: ["opr"], reason: "Online renewal needs 6 weeks without travel." }
-    }
-    return undefined
+function getRouteRestriction(answers: QuizAnswers): Restriction<Route> {
+    const [renewalBlocker] = listRenewalBlockers(answers)
+    const blocker = renewalBlocker ?? listOnlineBlockers(answers)[0]
+    const values: Route[] = []
+    if (blocker) values.push("opr")
+    if (renewalBlocker) values.push("ds82")
+    if (!isCorrectionPossible(answers)) values.push("ds5504")
+    return { values, reason: blocker && REASON_TEXT[blocker] }
 }
 
 function getProductRestriction(
@@ -92,20 +92,18 @@ export function getApplicationPlan({
     choices = {},
     today,
 }: PlanSources): ApplicationPlan {
-    const derivedAnswers = profile ? deriveAnswers(profile, today) : {}
-    const answers: QuizAnswers = {
-        ...derivedAnswers,
-        ...quizSession?.answers,
-        // The person may have had a birthday since the quiz.
-        currentAge: derivedAnswers.currentAge ?? quizSession?.answers.currentAge,
-    }
+    const result = quizSession && refreshQuizResult(quizSession, profile, today)
+    const answers = result?.answers ?? (profile ? deriveAnswers(profile, today) : {})
+    const { currentAge, residence, travelWindow = "none" } = answers
 
-    const routeRestriction = getRouteRestriction(answers)
-    const savedRoute = selectAllowed([choices.route, quizSession?.route], routeRestriction)
+    // Without a profile the calculator can be in use for another passport than the quiz was.
+    const routeRestriction = getRouteRestriction(
+        profile ? answers : { currentAge, residence, travelWindow },
+    )
+    const savedRoute = selectAllowed([choices.route, result?.route], routeRestriction)
     const route = savedRoute ?? selectPathway(answers).route
-    const savedRouteSource = route === quizSession?.route ? "quiz" : "user"
+    const savedRouteSource = route === result?.route ? "quiz" : "user"
     const productRestriction = getProductRestriction(route, profile?.passportType)
-    const { travelWindow = "none" } = answers
 
     const options = applyOptionLocks(
         {
@@ -126,6 +124,7 @@ export function getApplicationPlan({
     return {
         ...options,
         routeSource: savedRoute ? savedRouteSource : "default",
+        quizRoute: result?.route,
         routeRestriction,
         productRestriction,
         answers,

@@ -23,7 +23,7 @@ export type FeeChoices = v.InferOutput<typeof feeChoicesSchema>
 export const feeCalculationSchema = v.object({
     ...recordOwnerEntries,
     ...feeChoicesSchema.entries,
-    /** True once saved from the calculator. The checklist saves only a route. */
+    /** True once saved from the calculator. The checklist saves only a route and an age group. */
     isReviewed: v.optional(v.boolean()),
 })
 export type FeeCalculation = v.InferOutput<typeof feeCalculationSchema>

@@ -50,7 +50,7 @@ const PRODUCT_DOCUMENTS: Record<PassportType, string[]> = {
     both: ["book", "card"],
 }
 
-function isOpenToChildren(route: Route): boolean {
+export function isOpenToChildren(route: Route): boolean {
     return route === "ds11" || route === "ds5504"
 }
 

@@ -58,16 +58,18 @@ export function listConditionReasons({ passportCondition }: QuizAnswers): Pathwa
     ])
 }
 
-function listRenewalBlockers(answers: QuizAnswers): PathwayReason[] {
-    if (answers.passportCondition === "none") {
-        return answers.currentAge === "under_16" ? ["applicant_under_16"] : []
-    }
-    return selectCodes<PathwayReason>([
-        ["issued_under_16", answers.ageAtIssue === "under_16"],
-        ["applicant_under_16", answers.currentAge === "under_16"],
-        ["issued_15_years_ago", answers.issuePeriod === "15_years_or_more"],
-        ["name_undocumented", answers.dataChange === "name_undocumented"],
-    ])
+/** Lists the known answers that rule out renewal, by mail as well as online. */
+export function listRenewalBlockers(answers: QuizAnswers): PathwayReason[] {
+    const hasPassport = answers.passportCondition !== "none"
+    return [
+        ...listConditionReasons(answers),
+        ...selectCodes<PathwayReason>([
+            ["issued_under_16", hasPassport && answers.ageAtIssue === "under_16"],
+            ["applicant_under_16", answers.currentAge === "under_16"],
+            ["issued_15_years_ago", hasPassport && answers.issuePeriod === "15_years_or_more"],
+            ["name_undocumented", hasPassport && answers.dataChange === "name_undocumented"],
+        ]),
+    ]
 }
 
 function hasOverOneYearLeft({ expiryPeriod, issuePeriod }: QuizAnswers): boolean {
@@ -88,13 +90,12 @@ export function listOnlineBlockers(answers: QuizAnswers): PathwayReason[] {
 }
 
 function decideRoute(answers: QuizAnswers): RouteDecision {
-    const conditionReasons = listConditionReasons(answers)
     const isCorrectable = answers.dataChange === "printing_error" && !isKnownExpired(answers)
-    if (conditionReasons.length === 0 && isCorrectable) {
+    if (listConditionReasons(answers).length === 0 && isCorrectable) {
         return { route: "ds5504", reasons: ["printing_error"] }
     }
 
-    const inPersonReasons = [...conditionReasons, ...listRenewalBlockers(answers)]
+    const inPersonReasons = listRenewalBlockers(answers)
     if (inPersonReasons.length > 0) return { route: "ds11", reasons: inPersonReasons }
 
     if (answers.dataChange === "name_documented" && answers.issuePeriod === "under_1_year") {
@@ -107,6 +108,13 @@ function decideRoute(answers: QuizAnswers): RouteDecision {
     return isComplete && onlineBlockers.length === 0
         ? { route: "opr", reasons: ["renewable", "online_eligible"] }
         : { route: "ds82", reasons: ["renewable", ...onlineBlockers] }
+}
+
+/** False once the known answers rule out every case that DS-5504 covers. */
+export function isCorrectionPossible(answers: QuizAnswers): boolean {
+    const { passportCondition, dataChange = "printing_error" } = answers
+    if (passportCondition === "limited_validity") return true
+    return decideRoute({ ...answers, dataChange }).route === "ds5504"
 }
 
 /** `route` is the one that the user continues with. The most pressing notice comes first. */

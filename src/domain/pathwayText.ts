@@ -1,4 +1,5 @@
 import contacts from "../data/contacts.json"
+import processingTimes from "../data/processingTimes.json"
 import { isFreeCorrection } from "./fees"
 import type { PathwayNotice, PathwayReason } from "./pathway"
 import { formatWorstCase } from "./processingTime"
@@ -46,19 +47,19 @@ export function getNoticeText(
     }
 
     const routineTime = formatWorstCase({ route, speed: "standard", fastReturn: false })
-    const fastestTime = formatWorstCase({ route, speed: "expedited", fastReturn: true })
+    const fastestTime = formatWorstCase({ route: "ds82", speed: "expedited", fastReturn: true })
     const texts = {
         urgent_travel_abroad: {
             title: "Contact the embassy today",
             message: "Give them the travel date, and don’t mail the passport before they answer.",
         },
         expedite_needed: {
-            title: "Ask for expedited service",
-            message: `Add 1-3 day delivery too. Even then it can take ${fastestTime}, so call ${PHONE_NUMBER} if the trip gets close.`,
+            title: "Even expedited service may be too late",
+            message: `With 1-3 day delivery it can take ${fastestTime}. If the trip is sooner, try for a passport agency appointment within ${processingTimes.agencyAppointmentDays} days of travel. Already applied? Call ${PHONE_NUMBER}.`,
         },
         routine_may_be_late: {
             title: "Routine service may miss the trip",
-            message: `With mailing it can take ${routineTime}. ${route === "opr" ? "Renewing by mail lets you expedite." : "Expedited service is safer."}`,
+            message: `It can take ${routineTime} in all. ${route === "opr" ? "By mail, expedited" : "Expedited"} service with 1-3 day delivery takes up to ${fastestTime}.`,
         },
         report_lost_passport: {
             title: "Report it lost or stolen",

@@ -8,6 +8,7 @@ import {
     sortDrafts,
     type PhotoDraft,
 } from "./photo/draft"
+import { listMissingDetails } from "./quizFlow"
 
 export const PREPARE_STEPS = ["route", "fee", "photo", "checklist"] as const
 export type PrepareStep = (typeof PREPARE_STEPS)[number]
@@ -40,8 +41,9 @@ export function getDoneSteps({
         draft !== undefined && countChecks(draft, "pass") === PHOTO_CHECKS.length
     // A ticked photo item covers a photo that was taken elsewhere.
     const isPhotoTicked = checklist.items.some(({ link, isDone }) => link === "photo" && isDone)
+    const hasAllDetails = listMissingDetails(plan.answers).length === 0
     const isStepDone: Record<PrepareStep, boolean> = {
-        route: plan.routeSource !== "default",
+        route: plan.routeSource === "user" || (plan.routeSource === "quiz" && hasAllDetails),
         fee: isFeeReviewed || checklist.isReady,
         photo: hasPassedReview || isPhotoTicked,
         checklist: checklist.isReady,

@@ -1,4 +1,9 @@
-import { listConditionReasons, listOnlineBlockers, selectPathway } from "./pathway"
+import {
+    isCorrectionPossible,
+    listConditionReasons,
+    listOnlineBlockers,
+    selectPathway,
+} from "./pathway"
 import { isKnownExpired, type AnswerValue, type QuestionId, type QuizAnswers } from "./quizAnswers"
 
 /** In asking order. `dataChange` precedes the ages, so a child's printing error is reachable. */
@@ -42,8 +47,7 @@ function listRelevantQuestions(answers: QuizAnswers): QuestionId[] {
 
     if (selectPathway(answers).route === "ds11") {
         // Only a printing error on an unexpired passport can still avoid DS-11.
-        const isCorrectionPossible = answers.dataChange === undefined && !isKnownExpired(answers)
-        return isCorrectionPossible ? ["passportCondition", "dataChange"] : []
+        return isCorrectionPossible(answers) ? ["passportCondition", "dataChange"] : []
     }
 
     if (listOnlineBlockers(answers).length === 0) return QUESTION_ORDER

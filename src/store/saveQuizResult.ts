@@ -1,8 +1,9 @@
 import { Mutex } from "async-mutex"
+import { toIsoDate } from "../domain/dates"
 import { getRecordOwner, isOwnedBy } from "../domain/personRecord"
 import type { Profile } from "../domain/profile"
 import { areAnswersEqual } from "../domain/quizAnswers"
-import type { QuizResult } from "../domain/quizSession"
+import { refreshQuizResult, type QuizResult } from "../domain/quizSession"
 import type { Stores } from "./createStores"
 
 // A save spans two collections, and must compare against the outcome of the save before it.
@@ -15,7 +16,9 @@ export function saveQuizResult(
     { answers, route }: QuizResult,
 ): Promise<void> {
     return mutex.runExclusive(async () => {
-        const previous = quizSessions.getData().find((session) => isOwnedBy(session, profile))
+        const { now } = clock.getState()
+        const session = quizSessions.getData().find((record) => isOwnedBy(record, profile))
+        const previous = session && refreshQuizResult(session, profile, toIsoDate(now))
         if (previous?.route === route && areAnswersEqual(previous.answers, answers)) return
         // Removing first ensures that an interruption cannot pair the new route with old inputs.
         await feeCalculations.remove(profile)
@@ -23,7 +26,7 @@ export function saveQuizResult(
             ...getRecordOwner(profile),
             answers,
             route,
-            completedAt: clock.getState().now.toISOString(),
+            completedAt: now.toISOString(),
         }))
     })
 }

@@ -4,8 +4,11 @@ import {
     type PlanSources,
 } from "../../src/domain/applicationPlan"
 import { buildProfile } from "../builders/buildProfile"
+import { buildQuizAnswers } from "../builders/buildQuizAnswers"
 
 const TURNS_16_TOMORROW = buildProfile({ dob: "2011-01-11", issueDate: "2023-04-01" })
+const EXPIRES_THIS_YEAR = buildProfile({ issueDate: "2017-05-23", expiryDate: "2027-05-22" })
+const ISSUED_15_YEARS_AGO = buildProfile({ issueDate: "2012-01-10", expiryDate: "2022-01-09" })
 
 function getPlan(sources: Partial<PlanSources>) {
     return getApplicationPlan({ today: "2027-01-10", ...sources })
@@ -23,8 +26,7 @@ test("choosing another option leaves the route a default", () => {
 })
 
 test("a passport issued 15 years ago defaults to applying in person", () => {
-    const profile = buildProfile({ issueDate: "2012-01-10", expiryDate: "2022-01-09" })
-    expect(getPlan({ profile }).route).toBe("ds11")
+    expect(getPlan({ profile: ISSUED_15_YEARS_AGO }).route).toBe("ds11")
 })
 
 test("the quiz's route replaces the default", () => {
@@ -44,12 +46,62 @@ test("the product defaults to the one that the person holds", () => {
 })
 
 test("a book holder cannot switch to a card alone online", () => {
-    const plan = getPlan({ profile: buildProfile(), choices: { route: "opr", product: "card" } })
+    const plan = getPlan({ profile: EXPIRES_THIS_YEAR, choices: { route: "opr", product: "card" } })
     expect(plan.product).toBe("book")
 })
 
 test("a child cannot be moved to a renewal route", () => {
     expect(getPlan({ profile: TURNS_16_TOMORROW, choices: { route: "ds82" } }).route).toBe("ds11")
+})
+
+test.each([
+    [
+        "issued under 16",
+        buildProfile({ dob: "2008-01-01", issueDate: "2022-06-01", expiryDate: "2027-05-31" }),
+        ["opr", "ds82"],
+    ],
+    ["issued 15 years ago", ISSUED_15_YEARS_AGO, ["opr", "ds82", "ds5504"]],
+    ["with over a year left", buildProfile(), ["opr"]],
+    [
+        "that expired last year",
+        buildProfile({ issueDate: "2016-06-01", expiryDate: "2026-05-31" }),
+        ["ds5504"],
+    ],
+    ["that expires this year", EXPIRES_THIS_YEAR, []],
+])(
+    "without the quiz, a passport %s has its routes restricted",
+    (_name, profile, expectedRoutes) => {
+        expect(getPlan({ profile }).routeRestriction.values).toEqual(expectedRoutes)
+    },
+)
+
+test("a limited passport keeps the free correction", () => {
+    const plan = getPlan({
+        profile: EXPIRES_THIS_YEAR,
+        quizSession: { route: "ds11", answers: { passportCondition: "limited_validity" } },
+        choices: { route: "ds5504" },
+    })
+    expect(plan.route).toBe("ds5504")
+})
+
+test("a result for nobody leaves the calculator open to another passport", () => {
+    const plan = getPlan({
+        quizSession: { route: "ds11", answers: { ageAtIssue: "under_16" } },
+        choices: { route: "ds82" },
+    })
+    expect(plan.route).toBe("ds82")
+})
+
+test.each([
+    ["2027-01-08", "opr"],
+    ["2027-01-09", "ds82"],
+    ["2027-01-10", "ds11"],
+])("on %s a saved online result gives %s", (today, expectedRoute) => {
+    const quizSession = { route: "opr", answers: buildQuizAnswers() } as const
+    expect(getPlan({ today, profile: ISSUED_15_YEARS_AGO, quizSession })).toMatchObject({
+        route: expectedRoute,
+        routeSource: "quiz",
+    })
 })
 
 test.each([

@@ -79,6 +79,11 @@ test.each<[QuizAnswers, string]>([
     expect(listKeys("ds11", answers)).toContain(expectedKey)
 })
 
+test("an undamaged passport serves as proof of citizenship", () => {
+    const { items } = getChecklist(getPlan("ds11", { passportCondition: "intact" }))
+    expect(items[1]?.label).toBe("Last passport, and a photocopy")
+})
+
 test("DS-5504 needs a check only for its options", () => {
     expect(listKeys("ds5504", { dataChange: "name_documented" }, { expedited: true })).toContain(
         "check_6000",

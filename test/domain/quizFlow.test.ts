@@ -7,13 +7,26 @@ import {
     listAnswerValues,
 } from "../builders/buildQuizAnswers"
 
+/** Each of these has the same effect on the route as an answer that is kept. */
+const EQUIVALENT_ANSWERS = [
+    "lost_or_stolen",
+    "limited_validity",
+    "16_to_17",
+    "3_to_6_weeks",
+    "6_to_10_weeks",
+]
+
 /** The combinations that a full-validity passport can have. */
-const APPLICANTS = listAnswerCombinations({ isPartial: false }).filter(
-    ({ ageAtIssue, currentAge, issuePeriod, expiryPeriod }) =>
-        (currentAge !== "under_16" || ageAtIssue === "under_16") &&
-        (issuePeriod !== "under_1_year" || expiryPeriod === "over_1_year_ahead") &&
-        (issuePeriod !== "15_years_or_more" || expiryPeriod === "expired_5_years_or_more"),
-)
+const APPLICANTS = listAnswerCombinations({ isPartial: false })
+    .filter(
+        (answers) => !Object.values(answers).some((value) => EQUIVALENT_ANSWERS.includes(value)),
+    )
+    .filter(
+        ({ ageAtIssue, currentAge, issuePeriod, expiryPeriod }) =>
+            (currentAge !== "under_16" || ageAtIssue === "under_16") &&
+            (issuePeriod !== "under_1_year" || expiryPeriod === "over_1_year_ahead") &&
+            (issuePeriod !== "15_years_or_more" || expiryPeriod === "expired_5_years_or_more"),
+    )
 
 const STARTS: [string, (applicant: QuizAnswers) => QuizAnswers][] = [
     ["nothing known", () => ({})],

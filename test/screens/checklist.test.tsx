@@ -81,6 +81,13 @@ describe("items", () => {
         expect(getItem(/^Name-change document/)).toBeOnTheScreen()
     })
 
+    test("a child's items can be chosen without a profile or the quiz", async () => {
+        await openPrepareStep("Checklist")
+        await press("In person", "radio")
+        await press("Under 16", "radio")
+        expect(getItem(/^Both parents’ consent/)).toBeOnTheScreen()
+    })
+
     test("nothing that the quiz settled is asked again", async () => {
         await openPrepareStep("Checklist", withQuizResult("ds82", { dataChange: "none" }))
         expect(screen.queryByRole("switch")).toBeNull()

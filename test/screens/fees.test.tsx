@@ -75,6 +75,17 @@ describe("unavailable options", () => {
         expect(getRadio("By mail")).toBeDisabled()
         expect(getRadio("Online")).toBeDisabled()
     })
+
+    test("a route that the quiz ruled out is disabled, with the reason", async () => {
+        await openPrepareStep("Fee", withQuizResult("ds11", { passportCondition: "damaged" }))
+        expect(getRadio("By mail")).toBeDisabled()
+        expect(screen.getByText("A damaged passport can’t be renewed.")).toBeOnTheScreen()
+    })
+
+    test("the free correction is omitted when nothing needs to change", async () => {
+        await openPrepareStep("Fee", withQuizResult("ds82"))
+        expect(screen.queryByRole("radio", { name: "Correct" })).toBeNull()
+    })
 })
 
 describe("payment by route", () => {
@@ -105,9 +116,9 @@ describe("payment by route", () => {
     })
 
     test("a route that differs from the quiz's result is flagged", async () => {
-        await openPrepareStep("Fee", withQuizResult("ds11", { passportCondition: "damaged" }))
-        await press("By mail", "radio")
-        expect(screen.getByText("Your quiz result: Apply in person (DS-11)")).toBeOnTheScreen()
+        await openPrepareStep("Fee", withQuizResult("ds82"))
+        await press("In person", "radio")
+        expect(screen.getByText("Your quiz result: Renew by mail (DS-82)")).toBeOnTheScreen()
     })
 })
 

@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native"
 import { buildProfile } from "../builders/buildProfile"
-import { launchApp, openTab, press } from "../support/renderApp"
+import { launchApp, openTab, pickDate, press, renderApp } from "../support/renderApp"
 import { openPrepareStep, openPrepareTab, withQuizResult } from "../support/prepare"
+import { renderDraftList } from "./photo/draftSupport"
 
 const OWNER = { profileId: "ana", passportRevision: 0 }
 const SAVED_PROGRESS = {
-    ...withQuizResult("ds82", { dataChange: "none" }),
+    ...withQuizResult("ds82"),
     feeCalculations: [{ ...OWNER, expedited: true, isReviewed: true }],
     checklistRuns: [{ ...OWNER, doneKeys: ["form_ds82"] }],
 }
@@ -63,8 +64,38 @@ test("the chosen person survives a restart", async () => {
     expect(getButton("Whose passport? Ana Lopez")).toBeOnTheScreen()
 })
 
-test("progress saved before the passport's dates were edited is not shown", async () => {
-    await openPrepareTab({ ...SAVED_PROGRESS, profiles: [buildProfile({ passportRevision: 1 })] })
+test("the photo step opens the guide when there is no draft", async () => {
+    await openPrepareStep("Photo", SAVED_PROGRESS)
+    expect(screen.getByRole("heading", { name: "Set up the shot" })).toBeOnTheScreen()
+})
+
+test("the photo step opens the person's draft", async () => {
+    await renderDraftList()
+    await openTab("Prepare")
+    await press(/^Whose passport\?/)
+    await press("Ana Lopez", "radio")
+    await press(/^Photo,/)
+    expect(screen.getByRole("heading", { name: "Check the photo" })).toBeOnTheScreen()
+})
+
+test("the route step opens the saved result", async () => {
+    await openPrepareStep("Route", SAVED_PROGRESS)
+    expect(screen.getByRole("heading", { name: "Renew by mail" })).toBeOnTheScreen()
+})
+
+test("the route step stays open while the result lacks a detail", async () => {
+    await openPrepareTab(withQuizResult("ds11", { travelWindow: undefined }))
+    expect(getButton("Route, next, A few details are left")).toBeOnTheScreen()
+})
+
+test("editing the passport's dates clears the progress", async () => {
+    const services = await renderApp(SAVED_PROGRESS)
+    await press(/^Ana Lopez/)
+    await press("Edit")
+    await pickDate(services, "Expiry date", "2027-05-21")
+    await press("Save")
+    await launchApp(services)
+    await openTab("Prepare")
     expectNoProgress()
 })
 

@@ -1,15 +1,18 @@
 import { screen } from "@testing-library/react-native"
 import { SAVE_FAILURE_MESSAGE } from "../../src/hooks/useSave"
 import { buildProfile } from "../builders/buildProfile"
-import { buildQuizAnswers } from "../builders/buildQuizAnswers"
-import { answerQuestions, openSavedResult, startQuiz } from "../support/quiz"
+import { ADULT_PROFILE, openPrepareStep, withQuizResult } from "../support/prepare"
+import { answerQuestions, startQuiz } from "../support/quiz"
 import { press } from "../support/renderApp"
 
-const ADULT = buildProfile({ issueDate: "2017-05-23", expiryDate: "2027-05-22" })
 const CANCELLATION_WARNING = "Submitting cancels the old passport"
 
 function expectHeading(name: string | RegExp) {
     expect(screen.getByRole("heading", { name })).toBeOnTheScreen()
+}
+
+function openSavedResult(...parameters: Parameters<typeof withQuizResult>) {
+    return openPrepareStep("Route", withQuizResult(...parameters))
 }
 
 async function selectDetails(...labels: string[]) {
@@ -93,7 +96,7 @@ describe("after a quiz that stopped early", () => {
 
 describe("a quiz taken for nobody", () => {
     async function saveDamagedResult(ageLabel: string) {
-        const services = await startQuiz(undefined, { profiles: [ADULT] })
+        const services = await startQuiz(undefined, { profiles: [ADULT_PROFILE] })
         await answerQuestions(/^It’s damaged/)
         await selectDetails(ageLabel)
         await press("Save to a profile")
@@ -117,28 +120,28 @@ describe("a quiz taken for nobody", () => {
 
 describe("a saved result", () => {
     test("warns that online renewal cancels the old passport", async () => {
-        await openSavedResult(ADULT, buildQuizAnswers(), "opr")
+        await openSavedResult("opr")
         expect(screen.getByText(CANCELLATION_WARNING)).toBeOnTheScreen()
     })
 
     test("advises confirming with the official source", async () => {
-        await openSavedResult(ADULT, buildQuizAnswers(), "opr")
+        await openSavedResult("opr")
         expect(screen.getByText(/Confirm your route .* travel\.state\.gov/)).toBeOnTheScreen()
     })
 
     test("saves mail when it is chosen over online", async () => {
-        const { storage } = await openSavedResult(ADULT, buildQuizAnswers(), "opr")
+        const { storage } = await openSavedResult("opr")
         await press(/^Renew by mail/, "radio")
         expect(storage.readCollection("quizSessions")).toMatchObject([{ route: "ds82" }])
     })
 
     test("keeps an earlier choice of mail", async () => {
-        await openSavedResult(ADULT, buildQuizAnswers(), "ds82")
+        await openSavedResult("ds82")
         expectHeading("Renew by mail")
     })
 
     test("shows the wait with and without expediting", async () => {
-        await openSavedResult(ADULT, buildQuizAnswers(), "ds82")
+        await openSavedResult("ds82")
         expect(screen.getAllByText(/^Up to/).map(({ props }) => props.children)).toEqual([
             "Up to 10 weeks",
             "Up to 7 weeks",
@@ -146,27 +149,45 @@ describe("a saved result", () => {
     })
 
     test("does not tell someone with a printing error to pay for speed", async () => {
-        const answers = buildQuizAnswers({
-            dataChange: "printing_error",
-            travelWindow: "3_to_6_weeks",
-        })
-        await openSavedResult(ADULT, answers, "ds5504")
+        await openSavedResult("ds5504", { travelWindow: "3_to_6_weeks" })
         expect(screen.getByText(/no expedite fee for an error/)).toBeOnTheScreen()
     })
 
+    test("shows no expedited wait for a printing error", async () => {
+        await openSavedResult("ds5504")
+        expect(screen.queryByText("Expedited")).toBeNull()
+    })
+
+    test("warns that expedited service can miss a trip in 3 to 6 weeks", async () => {
+        await openSavedResult("ds82", { travelWindow: "3_to_6_weeks" })
+        expect(screen.getByText(/can take 5 weeks 3 days.*agency appointment/)).toBeOnTheScreen()
+    })
+
+    test("lists the checklist’s documents and the payment method", async () => {
+        await openSavedResult("ds82", { dataChange: "name_documented" })
+        expect(screen.getByText("Name-change document")).toBeOnTheScreen()
+        expect(screen.getByText("A check or money order")).toBeOnTheScreen()
+    })
+
+    test("turns into DS-11 on the 15th anniversary of issue", async () => {
+        const profile = buildProfile({ issueDate: "2012-01-10", expiryDate: "2022-01-09" })
+        await openSavedResult("ds82", {}, profile)
+        expectHeading("Apply in person")
+    })
+
     test("never tells an urgent traveller to renew by mail", async () => {
-        await openSavedResult(ADULT, buildQuizAnswers({ travelWindow: "under_3_weeks" }), "ds82")
+        await openSavedResult("ds82", { travelWindow: "under_3_weeks" })
         expect(screen.queryByText(/by mail|PO Box/)).toBeNull()
     })
 
     test("leads someone abroad to the directory", async () => {
-        await openSavedResult(ADULT, buildQuizAnswers({ residence: "abroad" }), "ds82")
+        await openSavedResult("ds82", { residence: "abroad" })
         await press(/^Find your embassy/)
         expect(screen.getByRole("tab", { name: "Directory" })).toBeSelected()
     })
 
     test("can be retaken", async () => {
-        await openSavedResult(ADULT, buildQuizAnswers(), "opr")
+        await openSavedResult("opr")
         await press("Retake the quiz")
         expectHeading("Do you have the last passport?")
     })

@@ -6,7 +6,7 @@ import { buildQuizAnswers } from "../builders/buildQuizAnswers"
 import { createFakeServices } from "../fakes/createFakeServices"
 import { launchStores } from "../support/launchStores"
 
-const PROFILE = buildProfile()
+const PROFILE = buildProfile({ issueDate: "2017-05-23", expiryDate: "2027-05-22" })
 const SAVED_RESULT: QuizResult = { answers: buildQuizAnswers(), route: "opr" }
 
 async function launchWithSavedFees() {
@@ -38,6 +38,14 @@ test.each<[string, QuizResult]>([
     const stores = await launchWithSavedFees()
     await saveQuizResult(stores, PROFILE, result)
     expect(stores.feeCalculations.getData()).toEqual([])
+})
+
+test("a result that changed only with the date keeps the fee inputs", async () => {
+    const stores = await launchWithSavedFees()
+    stores.clock.setState({ now: new Date("2027-06-01T12:00") })
+    const answers = buildQuizAnswers({ expiryPeriod: "expired_under_5_years" })
+    await saveQuizResult(stores, PROFILE, { answers, route: "opr" })
+    expect(stores.feeCalculations.getData()).toHaveLength(1)
 })
 
 test("a result for nobody keeps a profile’s fee inputs", async () => {

@@ -1,9 +1,13 @@
 import type { QuizAnswers } from "../../src/domain/quizAnswers"
 import type { Route } from "../../src/domain/route"
 import { buildProfile } from "../builders/buildProfile"
+import { buildQuizAnswers } from "../builders/buildQuizAnswers"
 import { openTab, press, renderApp } from "./renderApp"
 
 type AppOptions = NonNullable<Parameters<typeof renderApp>[0]>
+
+/** Expires within a year, so every route is open. */
+export const ADULT_PROFILE = buildProfile({ issueDate: "2017-05-23", expiryDate: "2027-05-22" })
 
 export const CHILD_PROFILE = buildProfile({
     name: "Leo Lopez",
@@ -11,12 +15,21 @@ export const CHILD_PROFILE = buildProfile({
     issueDate: "2023-04-01",
 })
 
+/** The answers that differ from those of an online renewal. */
+const ROUTE_ANSWERS: Record<Route, QuizAnswers> = {
+    opr: {},
+    ds82: {},
+    ds11: { passportCondition: "damaged" },
+    ds5504: { dataChange: "printing_error" },
+}
+
 /** Returns app options in which `profile` is selected on the Prepare tab and has a quiz result. */
 export function withQuizResult(
     route: Route,
-    answers: QuizAnswers = {},
-    profile = buildProfile(),
+    overrides: QuizAnswers = {},
+    profile = ADULT_PROFILE,
 ): AppOptions {
+    const answers = buildQuizAnswers({ ...ROUTE_ANSWERS[route], ...overrides })
     const completedAt = "2027-01-05T00:00:00.000Z"
     return {
         profiles: [profile],

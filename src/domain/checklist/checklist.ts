@@ -35,10 +35,11 @@ function getNameChangeItems(plan: ApplicationPlan, hasNameChanged: boolean): Che
 }
 
 function getInPersonEvidence({ ageGroup, answers }: ApplicationPlan): ChecklistItem[] {
-    const { citizenship, damagedPassport, lossReport, photoId } = EVIDENCE_ITEMS
+    const { citizenship, passportAsCitizenship, damagedPassport, lossReport, photoId } =
+        EVIDENCE_ITEMS
     const { parentage, parentIds, parentConsent, parentAwareness } = EVIDENCE_ITEMS
     return [
-        citizenship,
+        answers.passportCondition === "intact" ? passportAsCitizenship : citizenship,
         ...(answers.passportCondition === "damaged" ? [damagedPassport] : []),
         ...(answers.passportCondition === "lost_or_stolen" ? [lossReport] : []),
         ...(ageGroup === "under_16" ? [parentage, parentIds, parentConsent] : [photoId]),
@@ -86,7 +87,13 @@ function getPaymentItems({
     if (payment === "embassy") {
         const detail = "The embassy confirms the amount and tells you how to pay."
         return [
-            { key: "embassy_payment", label: `Payment of ${combinedAmount}`, detail, link: "fee" },
+            {
+                key: "embassy_payment",
+                kind: "payment",
+                label: `Payment of ${combinedAmount}`,
+                detail,
+                link: "fee",
+            },
         ]
     }
     if (payment === "card") {
@@ -94,6 +101,7 @@ function getPaymentItems({
         return [
             {
                 key: "card",
+                kind: "payment",
                 label: `Credit or debit card for ${combinedAmount}`,
                 detail,
                 link: "fee",
@@ -104,12 +112,14 @@ function getPaymentItems({
     const check: ChecklistItem = {
         // A check written for another amount has to be written again.
         key: `check_${totalCents}`,
+        kind: "payment",
         label: `Check for ${formatDollars(totalCents)}`,
         detail: `Or a money order, to “${feeTable.stateDepartmentPayee}”. Put the ${memoOwner} full name and date of birth in the memo.`,
         link: "fee",
     }
     const facilityPayment: ChecklistItem = {
         key: "facility_fee",
+        kind: "payment",
         label: `Separate payment of ${formatDollars(facilityFeeCents)}`,
         detail: `For the facility. Post offices take a card, or a check to “${feeTable.postOfficePayee}”.`,
     }

@@ -11,7 +11,6 @@ import { formatRoute, type Route } from "../../domain/route"
 
 interface RoutePickerProps {
     plan: ApplicationPlan
-    quizRoute: Route | undefined
     onChange: (route: Route) => void
     onOpenQuiz: () => void
 }
@@ -24,28 +23,25 @@ const ROUTE_OPTIONS: { value: Route; label: string; fixedDestinationLabel?: stri
     { value: "ds5504", label: "Correct" },
 ]
 
-export function RoutePicker({
-    plan,
-    quizRoute,
-    onChange,
-    onOpenQuiz,
-}: RoutePickerProps): ReactElement {
-    const { route, routeRestriction, submission } = plan
+export function RoutePicker({ plan, onChange, onOpenQuiz }: RoutePickerProps): ReactElement {
+    const { route, quizRoute, routeRestriction, submission } = plan
     const isDestinationFixed = submission === "agency" || submission === "embassy"
     // Anyone who can renew online can also renew by mail.
     const matchesQuiz = route === quizRoute || (quizRoute === "opr" && route === "ds82")
+    const options = ROUTE_OPTIONS.map(({ value, label, fixedDestinationLabel = label }) => ({
+        value,
+        label: isDestinationFixed ? fixedDestinationLabel : label,
+        isDisabled: routeRestriction.values.includes(value),
+    }))
+        // Few applicants need a correction, so it is omitted rather than explained.
+        .filter(({ value, isDisabled }) => value !== "ds5504" || !isDisabled)
+
     return (
         <Stack gap="sm">
-            <Field label={`Route: ${formatPlanRoute(plan)}`} hint={routeRestriction?.reason}>
+            <Field label={`Route: ${formatPlanRoute(plan)}`} hint={routeRestriction.reason}>
                 <SegmentedControl
                     label="Route"
-                    options={ROUTE_OPTIONS.map(
-                        ({ value, label, fixedDestinationLabel = label }) => ({
-                            value,
-                            label: isDestinationFixed ? fixedDestinationLabel : label,
-                            isDisabled: routeRestriction?.values.includes(value),
-                        }),
-                    )}
+                    options={options}
                     value={route}
                     onChange={onChange}
                 />
@@ -63,7 +59,7 @@ export function RoutePicker({
                 <Notice
                     tone="caution"
                     icon="signs-post"
-                    title="This route may not be open to you"
+                    title="The quiz found a different route"
                     message={`Your quiz result: ${formatRoute(quizRoute)}`}
                     action={{ label: "See why", onPress: onOpenQuiz }}
                 />

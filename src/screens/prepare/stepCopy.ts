@@ -18,6 +18,11 @@ export const STEP_COPY: Record<
 
 type FormatMoney = (amountCents: number) => string
 
+function describeRoute({ plan }: Application, isDone: boolean): string {
+    if (isDone) return formatPlanRoute(plan)
+    return plan.quizRoute ? "A few details are left" : "Online, by mail or in person?"
+}
+
 function describeFee({ plan }: Application, formatMoney: FormatMoney): string {
     const { totalCents, facilityFeeCents } = plan.fees
     const parts = [totalCents === 0 ? "Nothing is due" : formatMoney(totalCents)]
@@ -50,7 +55,7 @@ export function describeStep(
 ): string {
     switch (step) {
         case "route":
-            return isDone ? formatPlanRoute(application.plan) : "Online, by mail or in person?"
+            return describeRoute(application, isDone)
         case "fee":
             return isDone
                 ? describeFee(application, formatMoney)

@@ -9,11 +9,13 @@ import { useStores } from "../../../context/StoresContext"
 import { isNameChangeUnknown } from "../../../domain/checklist/checklist"
 import { PHOTO_ITEMS, type ChecklistLink } from "../../../domain/checklist/items"
 import { toggleKey, type ChecklistRun } from "../../../domain/checklistRun"
+import type { FeeChoices } from "../../../domain/feeCalculation"
+import { isOpenToChildren } from "../../../domain/fees"
 import { getRecordOwner } from "../../../domain/personRecord"
 import { getFirstName } from "../../../domain/profile"
-import type { Route } from "../../../domain/route"
 import { useSave } from "../../../hooks/useSave"
 import type { RootScreenProps } from "../../../navigation/routes"
+import { AgePicker } from "../AgePicker"
 import { RoutePicker } from "../RoutePicker"
 import { useApplication } from "../useApplication"
 import { useOpenStep } from "../useOpenStep"
@@ -40,13 +42,9 @@ export function ChecklistScreen({ route, navigation }: RootScreenProps<"Checklis
         )
     }
 
-    function changeRoute(selectedRoute: Route): void {
+    function changeChoices(changes: FeeChoices): void {
         void save(
-            feeCalculations.save(profile, (previous) => ({
-                ...previous,
-                ...owner,
-                route: selectedRoute,
-            })),
+            feeCalculations.save(profile, (previous) => ({ ...previous, ...owner, ...changes })),
         )
     }
 
@@ -80,10 +78,12 @@ export function ChecklistScreen({ route, navigation }: RootScreenProps<"Checklis
                 {plan.routeSource !== "quiz" && (
                     <RoutePicker
                         plan={plan}
-                        quizRoute={application.quizSession?.route}
-                        onChange={changeRoute}
+                        onChange={(selectedRoute) => changeChoices({ route: selectedRoute })}
                         onOpenQuiz={() => openStep("route")}
                     />
+                )}
+                {isOpenToChildren(plan.route) && (
+                    <AgePicker plan={plan} onChange={(ageGroup) => changeChoices({ ageGroup })} />
                 )}
                 {isNameChangeUnknown(plan) && (
                     <SwitchRow

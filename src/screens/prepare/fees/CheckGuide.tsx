@@ -31,6 +31,8 @@ export function CheckGuide({ plan, memoName, memoDob, onChange }: CheckGuideProp
     const { title, icon, tip } = CHECK_PARTS[selectedPart]
     const entry = entries[selectedPart]
     const memoOwner = plan.ageGroup === "under_16" ? "Child’s" : "Applicant’s"
+    const { dataChange } = plan.answers
+    const hasNewName = dataChange === "name_documented" || dataChange === "name_undocumented"
 
     function changeMemo(changes: FeeChoices): void {
         setSelectedPart("memo")
@@ -65,6 +67,7 @@ export function CheckGuide({ plan, memoName, memoDob, onChange }: CheckGuideProp
             />
             <TextField
                 label={`${memoOwner} full name`}
+                hint={hasNewName ? "Use the new name, as on the form." : undefined}
                 value={memoName}
                 error={getMemoNameError(memoName)}
                 autoCapitalize="words"

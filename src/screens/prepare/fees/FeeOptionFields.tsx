@@ -5,20 +5,17 @@ import { SegmentedControl } from "../../../components/form/SegmentedControl"
 import { SwitchRow } from "../../../components/form/SwitchRow"
 import type { ApplicationPlan } from "../../../domain/applicationPlan"
 import type { FeeChoices } from "../../../domain/feeCalculation"
-import { getOptionLocks, getOptionPrice, type AgeGroup } from "../../../domain/fees"
+import { getOptionLocks, getOptionPrice } from "../../../domain/fees"
 import { formatProcessingTime } from "../../../domain/processingTime"
 import type { PassportType } from "../../../domain/profile"
 import { useFormats } from "../../../hooks/useFormats"
+import { AgePicker } from "../AgePicker"
 
 interface FeeOptionFieldsProps {
     plan: ApplicationPlan
     onChange: (changes: FeeChoices) => void
 }
 
-const AGE_OPTIONS: { value: AgeGroup; label: string }[] = [
-    { value: "adult", label: "Adult (16+)" },
-    { value: "under_16", label: "Under 16" },
-]
 const PRODUCT_OPTIONS: { value: PassportType; label: string }[] = [
     { value: "book", label: "Book" },
     { value: "card", label: "Card" },
@@ -35,19 +32,7 @@ export function FeeOptionFields({ plan, onChange }: FeeOptionFieldsProps): React
 
     return (
         <>
-            {plan.answers.currentAge === undefined && (
-                <Field label="Age" hint={locks.ageGroup?.reason}>
-                    <SegmentedControl
-                        label="Age"
-                        options={AGE_OPTIONS.map((option) => ({
-                            ...option,
-                            isDisabled: locks.ageGroup && locks.ageGroup.value !== option.value,
-                        }))}
-                        value={plan.ageGroup}
-                        onChange={(ageGroup) => onChange({ ageGroup })}
-                    />
-                </Field>
-            )}
+            <AgePicker plan={plan} onChange={(ageGroup) => onChange({ ageGroup })} />
             <Field
                 label="Passport"
                 hint={plan.product === "card" ? CARD_WARNING : productRestriction?.reason}

@@ -67,7 +67,6 @@ export function FeesScreen({ route }: RootScreenProps<"Fees">): ReactElement {
             <Stack gap="ms">
                 <RoutePicker
                     plan={plan}
-                    quizRoute={quizSession?.route}
                     onChange={(selectedRoute) => changeChoices({ route: selectedRoute })}
                     onOpenQuiz={() => openStep("route")}
                 />

@@ -20,7 +20,7 @@ export function PaymentGuide({ plan }: PaymentGuideProps): ReactElement {
                 message={
                     isFreeCorrection(plan.route, plan.answers)
                         ? "A printing error on a valid passport is corrected free. Include no payment."
-                        : "This form is free. You pay only for a faster option, and never for a printing error."
+                        : "This free form is only for a printing error, a name change in a passport’s first year, or some short-term passports."
                 }
             />
         )

@@ -41,13 +41,13 @@ export function QuizResultScreen({
     const showToast = useToast()
     const isReducedMotion = useReducedMotion()
     const profile = useProfile(profileId)
-    const { result, setResult, saveResult } = useQuizResult(profile, params.answers)
+    const { initialAnswers, result, setResult, saveResult } = useQuizResult(profile, params.answers)
     const [isErrorShown, setIsErrorShown] = useState(false)
     const scrollRef = useRef<ScrollView>(null)
     const detailsOffset = useRef(0)
     const { answers, route } = result
-    const detailIds = listMissingDetails(params.answers)
-    const { leadingNotices, addedNotices } = splitNotices(params.answers, result)
+    const detailIds = listMissingDetails(initialAnswers)
+    const { leadingNotices, addedNotices } = splitNotices(initialAnswers, result)
 
     function scrollTo(y: number): void {
         scrollRef.current?.scrollTo({ y, animated: !isReducedMotion })
@@ -119,7 +119,7 @@ export function QuizResultScreen({
                 </Stack>
             )}
             <RequirementList result={result} profileId={profileId} />
-            {!isRedirected(result) && <WaitTimes route={route} />}
+            {!isRedirected(result) && <WaitTimes result={result} />}
             <Section title="Based on">
                 <Card>
                     <AnswerList answers={answers} />

@@ -5,6 +5,7 @@ import { Icon } from "../../../components/typography/Icon"
 import { Text } from "../../../components/typography/Text"
 import { SPACING } from "../../../config/theme/metrics"
 import { useTheme } from "../../../context/ThemeContext"
+import { useReducedMotion } from "../../../hooks/useReducedMotion"
 
 interface QuizStepsProps {
     stepIndex: number
@@ -16,6 +17,7 @@ const STEP_SIZE = 28
 
 export function QuizSteps({ stepIndex, stepCount, label }: QuizStepsProps): ReactElement {
     const { colors } = useTheme()
+    const isReducedMotion = useReducedMotion()
     // StepIndicator sets state whenever the identity of customStyles changes.
     const customStyles = useMemo(
         () => ({
@@ -24,13 +26,14 @@ export function QuizSteps({ stepIndex, stepCount, label }: QuizStepsProps): Reac
             separatorStrokeWidth: 2,
             currentStepStrokeWidth: 2,
             stepStrokeCurrentColor: colors.primary,
-            separatorFinishedColor: colors.primary,
+            // The library always animates this line. In the track’s color, no motion is visible.
+            separatorFinishedColor: isReducedMotion ? colors.divider : colors.primary,
             separatorUnFinishedColor: colors.divider,
             stepIndicatorFinishedColor: colors.primary,
             stepIndicatorCurrentColor: colors.background,
             stepIndicatorUnFinishedColor: colors.surface,
         }),
-        [colors],
+        [colors, isReducedMotion],
     )
 
     function renderStep({ position }: { position: number }): ReactElement {

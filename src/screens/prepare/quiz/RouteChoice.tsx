@@ -15,14 +15,14 @@ export function RouteChoice({ route, onChange }: RouteChoiceProps): ReactElement
             <ChoiceTile
                 icon="laptop"
                 title={formatRoute("opr")}
-                detail="Recommended. Routine service only."
+                detail="Simplest, but it can’t be expedited"
                 isSelected={route === "opr"}
                 onPress={() => onChange("opr")}
             />
             <ChoiceTile
                 icon="envelope"
                 title={formatRoute("ds82")}
-                detail="To expedite, or switch book or card"
+                detail="To expedite, or swap a book and a card"
                 isSelected={route === "ds82"}
                 onPress={() => onChange("ds82")}
             />

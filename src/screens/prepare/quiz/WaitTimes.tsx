@@ -4,22 +4,25 @@ import { Row } from "../../../components/layout/Row"
 import { Section } from "../../../components/layout/Section"
 import { Stack } from "../../../components/layout/Stack"
 import { Text } from "../../../components/typography/Text"
+import { isFreeCorrection } from "../../../domain/fees"
 import {
     formatProcessingTime,
     formatWorstCase,
     getWorstCaseDays,
 } from "../../../domain/processingTime"
-import type { Route, ServiceSpeed } from "../../../domain/route"
+import type { QuizResult } from "../../../domain/quizSession"
+import type { ServiceSpeed } from "../../../domain/route"
 
 interface WaitTimesProps {
-    route: Route
+    result: QuizResult
 }
 
 const SPEED_LABELS: Record<ServiceSpeed, string> = { standard: "Routine", expedited: "Expedited" }
 const LONGEST_WAIT_DAYS = getWorstCaseDays({ route: "ds82", speed: "standard", fastReturn: false })
 
-export function WaitTimes({ route }: WaitTimesProps): ReactElement {
-    const speeds: ServiceSpeed[] = route === "opr" ? ["standard"] : ["standard", "expedited"]
+export function WaitTimes({ result: { route, answers } }: WaitTimesProps): ReactElement {
+    const isRoutineOnly = route === "opr" || isFreeCorrection(route, answers)
+    const speeds: ServiceSpeed[] = isRoutineOnly ? ["standard"] : ["standard", "expedited"]
     return (
         <Section title="How long it takes">
             <Stack>

@@ -29,7 +29,7 @@ export const QUESTIONS: { [Id in QuestionId]: Question<Id> } = {
                 icon: "passport",
                 title: "I have it, and it’s fine",
                 detail: "Normal wear only",
-                shortTitle: "Fine",
+                shortTitle: "In good shape",
             },
             {
                 value: "damaged",
@@ -43,14 +43,14 @@ export const QUESTIONS: { [Id in QuestionId]: Question<Id> } = {
                 icon: "circle-question",
                 title: "It was lost or stolen",
                 detail: "Or it was ever reported missing",
-                shortTitle: "Lost",
+                shortTitle: "Lost or stolen",
             },
             {
                 value: "limited_validity",
                 icon: "hourglass-half",
-                title: "It’s a limited passport",
+                title: "It’s a short-term passport",
                 detail: "Not issued for a full 5 or 10 years",
-                shortTitle: "Limited",
+                shortTitle: "Short-term",
             },
             {
                 value: "none",

@@ -2,12 +2,15 @@ import { useEffect, useEffectEvent, useState } from "react"
 import { useStores } from "../../../context/StoresContext"
 import type { Profile } from "../../../domain/profile"
 import type { QuizAnswers } from "../../../domain/quizAnswers"
-import { createQuizResult, type QuizResult } from "../../../domain/quizSession"
+import { createQuizResult, refreshQuizResult, type QuizResult } from "../../../domain/quizSession"
+import { useToday } from "../../../hooks/useClock"
 import { useSave } from "../../../hooks/useSave"
 import { usePersonRecord } from "../../../hooks/useStoredData"
 import { saveQuizResult } from "../../../store/saveQuizResult"
 
 interface QuizResultState {
+    /** The answers at mount, before any detail is added. */
+    initialAnswers: QuizAnswers
     result: QuizResult
     setResult: (result: QuizResult) => void
     /** Resolves to false, after showing the failure, when the result could not be stored. */
@@ -17,12 +20,16 @@ interface QuizResultState {
 /** Holds the displayed result, and saves it for `profile` at mount and after each change. */
 export function useQuizResult(
     profile: Profile | undefined,
-    initialAnswers: QuizAnswers,
+    quizAnswers: QuizAnswers,
 ): QuizResultState {
     const stores = useStores()
     const save = useSave()
     const savedSession = usePersonRecord(stores.quizSessions, profile)
-    const [result, setResult] = useState(() => createQuizResult(initialAnswers, savedSession))
+    const today = useToday()
+    const [initialResult] = useState(() =>
+        refreshQuizResult(createQuizResult(quizAnswers, savedSession), profile, today),
+    )
+    const [result, setResult] = useState(initialResult)
 
     function saveResult(): Promise<boolean> {
         return save(saveQuizResult(stores, profile, result))
@@ -32,5 +39,5 @@ export function useQuizResult(
     const onResultChange = useEffectEvent(saveResult)
     useEffect(() => void onResultChange(), [result])
 
-    return { result, setResult, saveResult }
+    return { initialAnswers: initialResult.answers, result, setResult, saveResult }
 }
