@@ -27,7 +27,7 @@ test("a profile leads through the quiz, fee and checklist to a copied address", 
     ]) {
         await press(page, item, "checkbox")
     }
-    await expect(page.getByRole("heading", { name: "Ready to mail" })).toBeVisible()
+    await expect(page.getByRole("heading", { name: "Ready to mail" })).toBeInViewport()
     await press(page, "Copy address")
 
     await expect

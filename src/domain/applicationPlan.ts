@@ -12,7 +12,7 @@ import type { PassportType, Profile } from "./profile"
 import { deriveAnswers } from "./profileAnswers"
 import type { QuizAnswers } from "./quizAnswers"
 import { refreshQuizResult, type QuizResult } from "./quizSession"
-import { formatRoute, ROUTE_LABELS, type Route, type ServiceSpeed } from "./route"
+import { formatRoute, type Route, type ServiceSpeed } from "./route"
 import { getSubmissionMethod, type SubmissionMethod } from "./submission"
 
 export type PaymentMethod = "none" | "check" | "card" | "embassy"
@@ -137,8 +137,7 @@ export function getApplicationPlan({
 
 /** Like `formatRoute`, but never says "by mail" to someone who must not mail the form. */
 export function formatPlanRoute({ route, submission }: ApplicationPlan): string {
-    const { formName } = ROUTE_LABELS[route]
-    if (submission === "agency") return `At a passport agency (${formName})`
-    if (submission === "embassy") return `Through the embassy (${formName})`
+    if (submission === "agency") return formatRoute(route, "At a passport agency")
+    if (submission === "embassy") return formatRoute(route, "Through the embassy")
     return formatRoute(route)
 }

@@ -12,8 +12,8 @@ export const ROUTE_LABELS: Record<Route, { title: string; formName: string | nul
     ds5504: { title: "Correct by mail", formName: "DS-5504" },
 }
 
-/** Returns, for example, "Renew by mail (DS-82)". */
-export function formatRoute(route: Route): string {
-    const { title, formName } = ROUTE_LABELS[route]
-    return formName ? `${title} (${formName})` : title
+/** Returns, for example, "Renew by mail (DS-82)", with a non-breaking hyphen. */
+export function formatRoute(route: Route, title = ROUTE_LABELS[route].title): string {
+    const { formName } = ROUTE_LABELS[route]
+    return formName ? `${title} (${formName.replace("-", "\u2011")})` : title
 }

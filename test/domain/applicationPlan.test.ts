@@ -156,5 +156,5 @@ test("an urgent renewal is not labeled as by mail", () => {
     const plan = getPlan({
         quizSession: { route: "ds82", answers: { travelWindow: "under_3_weeks" } },
     })
-    expect(formatPlanRoute(plan)).toBe("At a passport agency (DS-82)")
+    expect(formatPlanRoute(plan)).toBe("At a passport agency (DS\u201182)")
 })

@@ -118,7 +118,7 @@ describe("payment by route", () => {
     test("a route that differs from the quiz's result is flagged", async () => {
         await openPrepareStep("Fee", withQuizResult("ds82"))
         await press("In person", "radio")
-        expect(screen.getByText("Your quiz result: Renew by mail (DS-82)")).toBeOnTheScreen()
+        expect(screen.getByText("Your quiz result: Renew by mail (DS\u201182)")).toBeOnTheScreen()
     })
 })
 

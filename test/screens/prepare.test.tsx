@@ -28,7 +28,7 @@ test("a person without a saved route is shown no route", async () => {
 
 test("finished steps show their results, and the first open step is next", async () => {
     await openPrepareTab(SAVED_PROGRESS)
-    expect(getButton("Route, done, Renew by mail (DS-82)")).toBeOnTheScreen()
+    expect(getButton("Route, done, Renew by mail (DS\u201182)")).toBeOnTheScreen()
     expect(getButton("Fee, done, $190.00, expedited")).toBeOnTheScreen()
     expect(getButton(/^Photo, next/)).toBeOnTheScreen()
     expect(getButton("Checklist, to do, 1 of 4 ready")).toBeOnTheScreen()

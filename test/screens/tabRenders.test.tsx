@@ -6,7 +6,8 @@ import { enterText, openTab, press, renderApp } from "../support/renderApp"
 jest.mock("../../src/components/layout/PageTitle", () => ({ PageTitle: jest.fn(() => null) }))
 
 async function openStepWithAllTabsMounted(stepName: RegExp) {
-    await renderApp(withQuizResult("ds82"))
+    const feeCalculations = [{ profileId: "ana", passportRevision: 0, isReviewed: true }]
+    await renderApp({ ...withQuizResult("ds82"), feeCalculations })
     for (const tab of ["Photo", "Directory", "More", "Prepare"]) await openTab(tab)
     await press(stepName)
     jest.mocked(PageTitle).mockClear()
@@ -22,8 +23,8 @@ test("a tick in a checklist re-renders only the Prepare tab", async () => {
     expect(listRenderedTabs()).toEqual(["Prepare"])
 })
 
-test("a keystroke in the check's memo re-renders only the Prepare tab", async () => {
+test("a keystroke in the check's memo re-renders no tab", async () => {
     await openStepWithAllTabsMounted(/^Fee,/)
     await enterText("Applicant’s full name", "A")
-    expect(listRenderedTabs()).toEqual(["Prepare"])
+    expect(listRenderedTabs()).toEqual([])
 })

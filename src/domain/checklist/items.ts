@@ -164,8 +164,8 @@ export const PHOTO_ITEMS = {
     loose: {
         key: "photo_loose",
         kind: "photo",
-        label: "Photo, loose",
-        detail: "2 x 2 in, under 6 months old. Don’t staple it: the agent does.",
+        label: "Photo, loose and unstapled",
+        detail: "2 x 2 in, under 6 months old. The agent staples it.",
         link: "photo",
     },
     digital: {

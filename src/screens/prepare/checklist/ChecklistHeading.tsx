@@ -35,7 +35,9 @@ export function ChecklistHeading({ plan, checklist }: ChecklistHeadingProps): Re
                     {SUBMISSION_COPY[plan.submission].checklistTitle}
                 </Text>
                 <Text variant="detail" color="secondaryText">
-                    {`${formatPlanRoute(plan)}\n${doneCount} of ${items.length} ready`}
+                    {/* Any other route is named by the picker below. */}
+                    {plan.routeSource === "quiz" && `${formatPlanRoute(plan)}\n`}
+                    {`${doneCount} of ${items.length} ready`}
                 </Text>
             </Stack>
         </Row>

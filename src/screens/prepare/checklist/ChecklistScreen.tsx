@@ -1,5 +1,5 @@
-import type { ReactElement } from "react"
-import { View } from "react-native"
+import { useRef, type ReactElement } from "react"
+import { View, type LayoutChangeEvent, type ScrollView } from "react-native"
 import { Button } from "../../../components/button/Button"
 import { SwitchRow } from "../../../components/form/SwitchRow"
 import { Screen } from "../../../components/layout/Screen"
@@ -13,6 +13,7 @@ import type { FeeChoices } from "../../../domain/feeCalculation"
 import { isOpenToChildren } from "../../../domain/fees"
 import { getRecordOwner } from "../../../domain/personRecord"
 import { getFirstName } from "../../../domain/profile"
+import { useReducedMotion } from "../../../hooks/useReducedMotion"
 import { useSave } from "../../../hooks/useSave"
 import type { RootScreenProps } from "../../../navigation/routes"
 import { AgePicker } from "../AgePicker"
@@ -31,6 +32,8 @@ export function ChecklistScreen({ route, navigation }: RootScreenProps<"Checklis
     const application = useApplication(route.params.profileId)
     const openStep = useOpenStep(application)
     const { profile, checklistRun, plan, checklist } = application
+    const isReducedMotion = useReducedMotion()
+    const scrollRef = useRef<ScrollView>(null)
     const owner = getRecordOwner(profile)
 
     function updateRun(getChanges: (run: ChecklistRun) => Partial<ChecklistRun>): void {
@@ -53,6 +56,10 @@ export function ChecklistScreen({ route, navigation }: RootScreenProps<"Checklis
         else openStep(link)
     }
 
+    function scrollToReadyCard({ nativeEvent }: LayoutChangeEvent): void {
+        scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isReducedMotion })
+    }
+
     function showSteps(): void {
         void save(settings.save({ preparingProfileId: owner.profileId }))
         navigation.popTo("Tabs", { screen: "Prepare" })
@@ -60,6 +67,7 @@ export function ChecklistScreen({ route, navigation }: RootScreenProps<"Checklis
 
     return (
         <Screen
+            scrollRef={scrollRef}
             header={
                 <ScreenHeader
                     title={profile ? `${getFirstName(profile.name)}’s checklist` : "Checklist"}
@@ -113,7 +121,11 @@ export function ChecklistScreen({ route, navigation }: RootScreenProps<"Checklis
                     ))}
                 </View>
             </Stack>
-            {checklist.isReady && <ReadyCard plan={plan} />}
+            {checklist.isReady && (
+                <View onLayout={scrollToReadyCard}>
+                    <ReadyCard plan={plan} />
+                </View>
+            )}
             <SubmissionSection plan={plan} />
         </Screen>
     )

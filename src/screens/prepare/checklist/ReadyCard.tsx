@@ -54,7 +54,9 @@ export function ReadyCard({ plan }: ReadyCardProps): ReactElement {
                                     <Text variant="detail" style={styles.label}>
                                         {label}
                                     </Text>
-                                    <Text variant="detailStrong">{duration}</Text>
+                                    <Text variant="detailStrong" style={styles.duration}>
+                                        {duration}
+                                    </Text>
                                 </Row>
                             ))}
                         </Stack>
@@ -72,5 +74,6 @@ export function ReadyCard({ plan }: ReadyCardProps): ReactElement {
 
 const styles = StyleSheet.create({
     dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
-    label: { flexGrow: 1, flexShrink: 1 },
+    label: { flexShrink: 1 },
+    duration: { marginLeft: "auto" },
 })

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { Section } from "../../../components/layout/Section"
 import type { ApplicationPlan } from "../../../domain/applicationPlan"
 import { AbroadCard } from "../AbroadCard"
-import { OnlineSiteCard } from "../OnlineSiteCard"
+import { OnlineSiteGuide } from "../OnlineSiteGuide"
 import { UrgentTravelCard } from "../UrgentTravelCard"
 import { AddressCard } from "./AddressCard"
 import { AppointmentSteps } from "./AppointmentSteps"
@@ -18,7 +18,7 @@ export function SubmissionSection({ plan }: SubmissionSectionProps): ReactElemen
     return (
         <Section title={SUBMISSION_COPY[submission].destinationTitle}>
             {submission === "mail" && <AddressCard plan={plan} />}
-            {submission === "online" && <OnlineSiteCard />}
+            {submission === "online" && <OnlineSiteGuide />}
             {submission === "facility" && (
                 <AppointmentSteps isChild={plan.ageGroup === "under_16"} />
             )}

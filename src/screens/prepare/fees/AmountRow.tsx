@@ -14,14 +14,7 @@ interface AmountRowProps {
 export function AmountRow({ label, amountCents, variant = "body" }: AmountRowProps): ReactElement {
     const amount = useFormats().formatMoney(amountCents)
     return (
-        <Row
-            accessible
-            role="group"
-            aria-label={`${label}, ${amount}`}
-            gap="xs"
-
-            wrap
-        >
+        <Row accessible role="group" aria-label={`${label}, ${amount}`} gap="xs" wrap>
             <Text
                 variant={variant}
                 color={variant === "body" ? "secondaryText" : "text"}

@@ -12,6 +12,7 @@ import { getRecordOwner } from "../../../domain/personRecord"
 import { getFirstName } from "../../../domain/profile"
 import { useToday } from "../../../hooks/useClock"
 import { useSave } from "../../../hooks/useSave"
+import { usePersonRecord } from "../../../hooks/useStoredData"
 import type { RootScreenProps } from "../../../navigation/routes"
 import { RoutePicker } from "../RoutePicker"
 import { useApplication } from "../useApplication"
@@ -28,9 +29,9 @@ export function FeesScreen({ route }: RootScreenProps<"Fees">): ReactElement {
     const isFocused = useIsFocused()
     const application = useApplication(route.params.profileId)
     const openStep = useOpenStep(application)
-    const { profile, quizSession, feeCalculation } = application
+    const { profile, quizSession } = application
 
-    const savedChoices: FeeChoices = feeCalculation ?? {}
+    const savedChoices: FeeChoices = usePersonRecord(feeCalculations, profile) ?? {}
     const { control, getValues, setValues } = useForm<FeeChoices>({
         defaultValues: savedChoices,
         // While this screen is covered, the quiz or the checklist can change the saved choices.

@@ -3,7 +3,7 @@ import { Notice } from "../../../components/feedback/Notice"
 import { Stack } from "../../../components/layout/Stack"
 import type { ApplicationPlan } from "../../../domain/applicationPlan"
 import { isFreeCorrection } from "../../../domain/fees"
-import { OnlineSiteCard } from "../OnlineSiteCard"
+import { OnlineSiteGuide } from "../OnlineSiteGuide"
 import { CardPaymentPanel } from "./CardPaymentPanel"
 
 interface PaymentGuideProps {
@@ -43,7 +43,7 @@ export function PaymentGuide({ plan }: PaymentGuideProps): ReactElement {
                         : "Passport agencies take credit, debit or contactless payment only."
                 }
             />
-            {plan.submission === "online" && <OnlineSiteCard />}
+            {plan.submission === "online" && <OnlineSiteGuide />}
         </Stack>
     )
 }

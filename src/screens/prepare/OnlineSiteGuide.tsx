@@ -1,12 +1,12 @@
 import type { ReactElement } from "react"
-import { Card } from "../../components/cards/Card"
 import { CopyRow } from "../../components/cards/CopyRow"
+import { Stack } from "../../components/layout/Stack"
 import { Text } from "../../components/typography/Text"
 import contacts from "../../data/contacts.json"
 
-export function OnlineSiteCard(): ReactElement {
+export function OnlineSiteGuide(): ReactElement {
     return (
-        <Card>
+        <Stack gap="xs">
             <Text variant="detail">
                 Type this address into your browser and submit it yourself. Nothing is mailed.
             </Text>
@@ -15,6 +15,6 @@ export function OnlineSiteCard(): ReactElement {
                 detail="The only official site"
                 hasDivider={false}
             />
-        </Card>
+        </Stack>
     )
 }
