@@ -29,6 +29,14 @@ test("clearing a search without results restores the list", async ({ page }) => 
     await expect(page.getByRole("button", { name: /^Afghanistan,/ })).toBeInViewport()
 })
 
+test("choosing both dates scrolls the outcome into view", async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 })
+    await openPreview(page, ["family"])
+    await openCountry(page, "Thailand")
+    await enterTripDates(page, "2027-03-10", "2027-03-20")
+    await expect(page.getByText("1 new passport needed")).toBeInViewport()
+})
+
 test("Emergency scrolls past the trip check to the phone number", async ({ page }) => {
     await openPreview(page, ["family", "relatives"])
     await openCountry(page, "Thailand")

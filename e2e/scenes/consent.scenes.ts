@@ -6,6 +6,7 @@ import {
     openLetter,
 } from "../support/consent"
 import { defineScene } from "../support/defineScene"
+import { enterTripDates, openCountry } from "../support/directory"
 import { pickDate, press } from "../support/fixtures"
 
 async function openQuestion(page: Page) {
@@ -35,6 +36,14 @@ defineScene("consent-templates", ["family"], async (page) => {
 })
 
 defineScene("consent-letter-prefilled", ["family"], (page) => openLetter(page, "With one parent"))
+
+defineScene("consent-letter-from-trip", ["family"], async (page) => {
+    await openCountry(page, "Japan")
+    await enterTripDates(page, "2027-03-10", "2027-03-20")
+    await press(page, /^Write a consent letter/)
+    await press(page, /^With one parent/)
+    await page.getByLabel("Purpose").click()
+})
 
 defineScene("consent-letter-empty", ["onboarded"], (page) =>
     openLetter(page, "Repeated land crossings"),

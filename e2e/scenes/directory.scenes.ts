@@ -18,6 +18,7 @@ defineScene("directory-search", ["family"], (page) => searchDirectory(page, "ba"
 defineScene("directory-no-results", ["family"], (page) => searchDirectory(page, "Atlantis"))
 defineScene("directory-country", ["family"], (page) => openCountry(page, "France"))
 defineScene("directory-trip", ["family"], (page) => planTrip(page, "Thailand"))
+defineScene("directory-trip-meets-rule", ["family"], (page) => planTrip(page, "Japan"))
 defineScene("directory-trip-routine", ["family"], (page) =>
     planTrip(page, "Italy", "2027-07-01", "2027-07-15"),
 )

@@ -3,7 +3,7 @@ import { isCountedFromArrival, type Country } from "./country"
 import { addCalendarMonths, type IsoDate } from "./dates"
 import type { PassportType } from "./profile"
 
-interface TripDates {
+export interface TripDates {
     arrivalDate: IsoDate | null
     departureDate: IsoDate | null
 }
@@ -42,6 +42,10 @@ function getTripStatus(trip: TripWithPassport, requiredExpiryDate: IsoDate): Tri
     if (trip.passportType === "card") return "book_required"
     if (trip.expiryDate < requiredExpiryDate) return "renew_first"
     return trip.country.validityMonths === null ? "unknown_rule" : "meets_rule"
+}
+
+export function isNewPassportRequired({ status }: TripCheck): boolean {
+    return status === "renew_first" || status === "book_required"
 }
 
 /** Checks passport validity only. `departureDate` must not precede `arrivalDate`. */

@@ -12,7 +12,7 @@ async function openGuide(answer: RegExp) {
 
 test.each([
     [/^We can both attend/, "No extra form"],
-    [/^The other parent agrees/, "Notarized consent, DS-3053"],
+    [/^The other parent agrees/, "Consent form DS-3053"],
     [/^I have sole custody/, "Proof of sole authority"],
     [/^I can’t reach/, "Your statement, DS-5525"],
 ])("the answer %s opens the guide %s", async (answer, expectedTitle) => {

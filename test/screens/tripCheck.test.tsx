@@ -87,6 +87,19 @@ describe("each traveller's line", () => {
     })
 })
 
+test.each([
+    [
+        "Thailand",
+        [EXPIRING_PROFILE, buildProfile({ id: "sam", passportType: "card" })],
+        "2 new passports needed",
+    ],
+    ["Japan", [EXPIRING_PROFILE], "Everyone meets the rule"],
+    ["Saudi Arabia", [EXPIRING_PROFILE], "Read the rule first"],
+])("the family's outcome for %s is summarized", async (countryName, profiles, expectedText) => {
+    await planTrip(countryName, profiles)
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+})
+
 describe("with no family members", () => {
     test("the required expiry date is shown", async () => {
         await planTrip("Thailand", [])

@@ -48,7 +48,7 @@ export const CONSENT_GUIDES: Record<ConsentSituation, ConsentGuide> = {
     },
     other_absent: {
         answer: "The other parent agrees but can’t attend",
-        title: "Notarized consent, DS-3053",
+        title: "Consent form DS-3053",
         summary: "The absent parent signs this form in front of a notary.",
         steps: [
             {
@@ -124,7 +124,7 @@ export const OTHER_CASES: OtherCase[] = [
     {
         title: "The other parent says no",
         paragraphs: [
-            "No form gets around a refusal. DS-5525 isn’t for a parent who says no.",
+            "DS-5525 isn’t for a parent who says no. No form gets around a refusal.",
             "You need their consent, or a court order that gives you sole custody or permission to apply.",
         ],
     },

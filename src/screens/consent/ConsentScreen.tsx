@@ -17,7 +17,7 @@ export function ConsentScreen({ navigation, route }: RootScreenProps<"Consent">)
             <Stack>
                 <ConsentKindCard
                     title="To get a child’s passport"
-                    detail="Under 16, both parents must agree. See if you need form DS-3053 or DS-5525."
+                    detail={"Under 16, both parents must agree.\nForms DS-3053 and DS-5525."}
                     illustration={{
                         label: "Two parents, a child and a passport",
                         family: "two_parents",

@@ -45,8 +45,8 @@ export function ConsentTemplatesScreen({
             <Section title="Good to know">
                 <ListRow
                     icon="gavel"
-                    title="Traveling as the only parent?"
-                    detail="Carry the custody order, one-parent birth certificate or death certificate instead."
+                    title="Sole custody, or no other parent?"
+                    detail="Skip the letter. Carry the custody order, one-parent birth certificate or death certificate."
                     hasDivider={false}
                 />
                 <ListRow

@@ -7,6 +7,7 @@ import { Screen } from "../../components/layout/Screen"
 import { ScreenHeader } from "../../components/layout/ScreenHeader"
 import { Stack } from "../../components/layout/Stack"
 import { Text } from "../../components/typography/Text"
+import { SPACING } from "../../config/theme/metrics"
 import contacts from "../../data/contacts.json"
 import { getCountry } from "../../domain/countries"
 import { useFormats } from "../../hooks/useFormats"
@@ -24,10 +25,11 @@ export function CountryDetailScreen({
     const { formatDate } = useFormats()
     const isMotionReduced = useReducedMotion()
     const scrollRef = useRef<ScrollView>(null)
-    const summaryHeight = useRef(0)
+    const tripCheckOffset = useRef(0)
+    const contactsOffset = useRef(0)
 
-    function scrollToContacts(): void {
-        scrollRef.current?.scrollTo({ y: summaryHeight.current, animated: !isMotionReduced })
+    function scrollToOffset(y: number): void {
+        scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })
     }
 
     return (
@@ -41,7 +43,7 @@ export function CountryDetailScreen({
                             icon="phone"
                             label="Emergency"
                             accessibilityLabel="Show emergency contacts"
-                            onPress={scrollToContacts}
+                            onPress={() => scrollToOffset(contactsOffset.current)}
                         />
                     }
                 />
@@ -50,10 +52,14 @@ export function CountryDetailScreen({
             <Stack
                 gap="lg"
                 onLayout={({ nativeEvent }) => {
-                    summaryHeight.current = nativeEvent.layout.height
+                    contactsOffset.current = nativeEvent.layout.height + SPACING.lg
                 }}
             >
-                <Stack>
+                <Stack
+                    onLayout={({ nativeEvent }) => {
+                        tripCheckOffset.current = nativeEvent.layout.height + SPACING.lg
+                    }}
+                >
                     <Row wrap gap="ms">
                         <Flag iso2={country.iso2} isLarge />
                         <View style={styles.title}>
@@ -65,7 +71,10 @@ export function CountryDetailScreen({
                     </Row>
                     <RuleSummary country={country} />
                 </Stack>
-                <TripCheckSection country={country} />
+                <TripCheckSection
+                    country={country}
+                    onDatesChosen={() => scrollToOffset(tripCheckOffset.current)}
+                />
             </Stack>
             <EmergencyContacts country={country} />
             <Text variant="caption" color="secondaryText">

@@ -21,7 +21,7 @@ export function NoResults({ onClear }: NoResultsProps): ReactElement {
             <EmptyState
                 illustration={<SearchIllustration />}
                 title="No destination found"
-                message={`Try the country’s name. U.S. states and territories aren’t listed. For anywhere else, see ${contacts.officialSite}.`}
+                message={`Try the country’s name, or see ${contacts.officialSite}. U.S. states and territories aren’t listed.`}
             >
                 <Button label="Show all countries" variant="outline" onPress={onClear} />
             </EmptyState>

@@ -13,7 +13,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../config/theme/metrics"
 import { useStores } from "../../context/StoresContext"
 import { useTheme } from "../../context/ThemeContext"
 import type { Profile } from "../../domain/profile"
-import { checkTrip, type Trip, type TripStatus } from "../../domain/trip"
+import { checkTrip, isNewPassportRequired, type Trip, type TripStatus } from "../../domain/trip"
 import { getTravelWindow, selectTripService } from "../../domain/tripService"
 import { useToday } from "../../hooks/useClock"
 import { useFormats } from "../../hooks/useFormats"
@@ -61,7 +61,7 @@ export function TravellerRow({ profile, trip }: TravellerRowProps): ReactElement
         </Row>
     )
 
-    if (check.status === "meets_rule" || check.status === "unknown_rule") {
+    if (!isNewPassportRequired(check)) {
         return (
             <Stack accessible role="group" aria-label={summaryLabel} style={rowStyle}>
                 {summary}

@@ -11,7 +11,7 @@ import { Text } from "../../components/typography/Text"
 import { SPACING } from "../../config/theme/metrics"
 import { groupByAge } from "../../domain/consent/prefill"
 import type { Country } from "../../domain/country"
-import { validateTripDates } from "../../domain/trip"
+import { validateTripDates, type TripDates } from "../../domain/trip"
 import { useToday } from "../../hooks/useClock"
 import { clearPlannedTrip, updatePlannedTrip, usePlannedTrip } from "../../hooks/usePlannedTrip"
 import { useProfiles } from "../../hooks/useStoredData"
@@ -20,12 +20,14 @@ import { TravellerRow } from "./TravellerRow"
 
 interface TripCheckSectionProps {
     country: Country
+    /** Called on each date change that leaves both dates set. */
+    onDatesChosen: () => void
 }
 
-/** At the default text size. A narrower field would wrap its date, so the two fields stack. */
-const MIN_DATE_FIELD_WIDTH = 164
+/** At the default text size. A narrower column would wrap a date, so the columns stack. */
+const MIN_COLUMN_WIDTH = 164
 
-export function TripCheckSection({ country }: TripCheckSectionProps): ReactElement {
+export function TripCheckSection({ country, onDatesChosen }: TripCheckSectionProps): ReactElement {
     const navigation = useNavigation()
     const { fontScale } = useWindowDimensions()
     const today = useToday()
@@ -35,12 +37,17 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
     const isValid = Object.keys(errors).length === 0
     const trip =
         isValid && arrivalDate && departureDate ? { country, arrivalDate, departureDate } : null
-    const fieldStyle = [styles.field, { flexBasis: MIN_DATE_FIELD_WIDTH * fontScale }]
+    const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]
     const hasChildren = groupByAge(profiles, today).children.length > 0
-    const countryName = country.name
+
+    function changeDates(dates: TripDates): void {
+        updatePlannedTrip({ ...dates, countryName: country.name })
+        // By the next frame, the picker has closed and the results are rendered.
+        if (dates.arrivalDate && dates.departureDate) requestAnimationFrame(onDatesChosen)
+    }
 
     function openLetterTemplates(): void {
-        updatePlannedTrip({ countryName })
+        updatePlannedTrip({ countryName: country.name })
         navigation.navigate("ConsentTemplates", {})
     }
 
@@ -48,26 +55,22 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
         <Section title="Can we go?">
             <Stack gap="ms">
                 <Row wrap align="flex-start">
-                    <View style={fieldStyle}>
+                    <View style={columnStyle}>
                         <DateField
                             label="Arrive"
                             value={arrivalDate}
                             minimumDate={today}
                             error={errors.arrivalDate}
-                            onChange={(date) =>
-                                updatePlannedTrip({ countryName, arrivalDate: date })
-                            }
+                            onChange={(date) => changeDates({ arrivalDate: date, departureDate })}
                         />
                     </View>
-                    <View style={fieldStyle}>
+                    <View style={columnStyle}>
                         <DateField
                             label="Leave"
                             value={departureDate}
                             minimumDate={arrivalDate ?? today}
                             error={errors.departureDate}
-                            onChange={(date) =>
-                                updatePlannedTrip({ countryName, departureDate: date })
-                            }
+                            onChange={(date) => changeDates({ arrivalDate, departureDate: date })}
                         />
                     </View>
                 </Row>
@@ -77,7 +80,7 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
                         Use the days you enter and leave it.
                     </Text>
                 )}
-                <RequirementCard country={country} trip={trip} />
+                <RequirementCard country={country} trip={trip} profiles={profiles} />
             </Stack>
             {trip &&
                 profiles.map((profile) => (
@@ -100,7 +103,7 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
                 />
             )}
             <Row wrap justify="space-between" style={styles.footer}>
-                <Text variant="caption" color="secondaryText" style={styles.scope}>
+                <Text variant="caption" color="secondaryText" style={columnStyle}>
                     This checks passport validity only, not&nbsp;visas.
                 </Text>
                 {(arrivalDate !== null || departureDate !== null) && (
@@ -112,7 +115,6 @@ export function TripCheckSection({ country }: TripCheckSectionProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-    field: { flexGrow: 1, flexShrink: 1 },
+    column: { flexGrow: 1, flexShrink: 1 },
     footer: { paddingTop: SPACING.sm },
-    scope: { flexGrow: 1, flexBasis: 160 },
 })

@@ -2,7 +2,13 @@ import processingTimes from "../../data/processingTimes.json"
 import { countDaysBetween, type IsoDate } from "../../domain/dates"
 import { wasIssuedUnder16, type Profile } from "../../domain/profile"
 import { formatCount } from "../../domain/text"
-import { isCardDestination, type Trip, type TripCheck } from "../../domain/trip"
+import {
+    checkTrip,
+    isCardDestination,
+    isNewPassportRequired,
+    type Trip,
+    type TripCheck,
+} from "../../domain/trip"
 import type { TripService } from "../../domain/tripService"
 
 type FormatDate = (date: IsoDate) => string
@@ -47,7 +53,7 @@ export function describeCheck(
         case "meets_rule":
             return describeMargin(profile, trip, check, formatDate)
         case "unknown_rule":
-            return `Valid to ${expiryText}. See the note above.`
+            return `Valid to ${expiryText}.`
         case "renew_first":
             return expirySentence
         case "book_required":
@@ -57,6 +63,15 @@ export function describeCheck(
                 ? "The card covers land and sea entry only, and won’t be valid long enough."
                 : "The card covers land and sea entry to the U.S. from here, but not flights."
     }
+}
+
+/** Answers "Can we go?" for all of `profiles`, which must not be empty. */
+export function describeOutcome(profiles: Profile[], trip: Trip): string {
+    const applicantCount = profiles.filter(({ passportType, expiryDate }) =>
+        isNewPassportRequired(checkTrip({ ...trip, passportType, expiryDate })),
+    ).length
+    if (applicantCount > 0) return `${formatCount(applicantCount, "new passport")} needed`
+    return trip.country.validityMonths === null ? "Read the rule first" : "Everyone meets the rule"
 }
 
 /** Names the service that still fits, and what to do by when. */

@@ -30,7 +30,7 @@ export function ChildSection({ draft }: ChildSectionProps): ReactElement {
                 name="childName"
                 kind="name"
                 label="Child’s full name"
-                hint="Write each name as it appears in the passport."
+                hint="As in the passport. Write one letter for each child."
             />
             <LetterDateField
                 name="childDob"
