@@ -2,7 +2,13 @@ import { decode } from "jpeg-js"
 import { buildPng, insertExif } from "../test/builders/buildImageFiles"
 import { expect, openPreview, openTab, press, test } from "./support/fixtures"
 import { importFile } from "./support/photo"
-import { createFigure, encodeJpeg, measureFigure, saveDraft } from "./support/testFigure"
+import {
+    createFigure,
+    drawCenteredHead,
+    encodeJpeg,
+    measureFigure,
+    saveDraft,
+} from "./support/testFigure"
 
 const WIDTH = 640
 const HEIGHT = 800
@@ -79,6 +85,21 @@ test("transparency becomes white behind an unchanged figure", async ({ page }) =
     expect([...decode(source).data.subarray(0, 3)]).toEqual([255, 255, 255])
     expectUpright(source)
 })
+
+for (const [name, width, height] of [
+    ["landscape photo", 4032, 3024],
+    ["48 MP photo", 6048, 8064],
+    ["panorama", 16_000, 3600],
+] as const) {
+    test(`the head in a ${name} is cropped to the target position`, async ({ page }) => {
+        await importFile(page, "image/jpeg", await drawCenteredHead(page, { width, height }))
+        expect(measureFigure((await saveDraft(page)).crop)).toMatchObject({
+            crownY: expect.closeTo(60, -1),
+            chinY: expect.closeTo(416, -1),
+            centerX: expect.closeTo(300, -1),
+        })
+    })
+}
 
 test("a truncated JPEG is refused", async ({ page }) => {
     await importFile(page, "image/jpeg", UPRIGHT_JPEG.subarray(0, UPRIGHT_JPEG.length / 2))

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test"
 import { defineScene } from "../support/defineScene"
 import { openTab, press } from "../support/fixtures"
 import { dragLine, importFile } from "../support/photo"
+import { drawCenteredHead } from "../support/testFigure"
 
 const PERSON = ["family", "camera-person"]
 
@@ -65,6 +66,15 @@ defineScene("align-step-back", PERSON, async (page) => {
 defineScene("align-move-closer", PERSON, async (page) => {
     await openAlign(page)
     await dragLine(page, "Chin", -100)
+})
+defineScene("align-imported", ["family"], async (page) => {
+    await openTab(page, "Photo")
+    await importFile(
+        page,
+        "image/jpeg",
+        await drawCenteredHead(page, { width: 1600, height: 1200 }),
+    )
+    await page.getByText("Place the lines").waitFor()
 })
 defineScene("align-too-large", ["family", "import-too-large"], async (page) => {
     await openTab(page, "Photo")

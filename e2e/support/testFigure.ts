@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test"
 import { decode, encode } from "jpeg-js"
 import type { PhotoDraft } from "../../src/domain/photo/draft"
-import type { Landmarks } from "../../src/domain/photo/geometry"
+import { getInitialLandmarks } from "../../src/domain/photo/framing"
+import type { Landmarks, Size } from "../../src/domain/photo/geometry"
 import type { RgbaImage } from "../../src/domain/photo/rgbaImage"
 import { press } from "./fixtures"
 
@@ -28,6 +29,26 @@ export function encodeJpeg(width: number, height: number, getPixel: GetPixel) {
         for (let x = 0; x < width; x++) data.set(getPixel(x, y), (y * width + x) * 4)
     }
     return encode({ width, height, data }, 90).data
+}
+
+/** A JPEG with a head on an import's initial lines. The browser encodes it, because jpeg-js is slow. */
+export async function drawCenteredHead(page: Page, size: Size) {
+    const base64 = await page.evaluate(
+        ({ width, height, crownY, chinY, centerX }) => {
+            const canvas = Object.assign(document.createElement("canvas"), { width, height })
+            const context = canvas.getContext("2d")
+            if (!context) throw new Error(`No 2d context for a ${width} x ${height} px canvas`)
+            const radiusY = (chinY - crownY) / 2
+            context.fillStyle = "white"
+            context.fillRect(0, 0, width, height)
+            context.fillStyle = "blue"
+            context.ellipse(centerX, crownY + radiusY, radiusY * 0.75, radiusY, 0, 0, 2 * Math.PI)
+            context.fill()
+            return canvas.toDataURL("image/jpeg").split(",")[1]
+        },
+        { ...size, ...getInitialLandmarks("import", size) },
+    )
+    return Buffer.from(base64, "base64")
 }
 
 function findBounds({ width, height, data }: RgbaImage, color: number[]) {

@@ -1,7 +1,7 @@
 import { clampNumber, GUIDE_RATIOS, type Landmarks, type Size, type Square } from "./geometry"
 
 /** The preview's width over its height. */
-export const FRAME_ASPECT_RATIO = 3 / 4
+const FRAME_ASPECT_RATIO = 3 / 4
 /** Keeps the photographer back, which avoids distortion and leaves margin to correct the crop. */
 const SQUARE_WIDTH_RATIO = 0.7
 /** The least distance between the crown and chin lines, as a fraction of the image's height. */

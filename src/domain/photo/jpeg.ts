@@ -1,18 +1,15 @@
 import { decode } from "jpeg-js"
 import { CROP_SIDE_PIXELS, PRINT_DPI } from "./geometry"
+import {
+    isJpeg,
+    MARKER,
+    MARKER_PREFIX,
+    readAscii,
+    SEGMENT_HEADER_BYTES,
+    splitJpeg,
+} from "./jpegSegments"
 import type { RgbaImage } from "./rgbaImage"
 
-const MARKER_PREFIX = 0xff
-const MARKER = {
-    startOfImage: 0xd8,
-    startOfScan: 0xda,
-    firstApplication: 0xe0,
-    adobe: 0xee,
-    lastApplication: 0xef,
-    comment: 0xfe,
-}
-const MARKER_BYTES = 2
-const SEGMENT_PAYLOAD_OFFSET = 4
 const ICC_PROFILE_SIGNATURE = "ICC_PROFILE"
 
 const DENSITY_BYTES = [PRINT_DPI >> 8, PRINT_DPI & 0xff]
@@ -41,47 +38,32 @@ export function decodeCrop(jpeg: Uint8Array): RgbaImage {
     return image
 }
 
-/** The ICC profile and the Adobe segment define the colors, so they count as image data. */
-function isMetadataSegment(segment: Uint8Array): boolean {
-    const marker = segment[1] ?? 0
-    const signature = String.fromCharCode(
-        ...segment.subarray(
-            SEGMENT_PAYLOAD_OFFSET,
-            SEGMENT_PAYLOAD_OFFSET + ICC_PROFILE_SIGNATURE.length,
-        ),
-    )
-    if (marker === MARKER.adobe || signature === ICC_PROFILE_SIGNATURE) return false
-    const isApplication = marker >= MARKER.firstApplication && marker <= MARKER.lastApplication
-    return isApplication || marker === MARKER.comment
+function isColorProfile(segment: Uint8Array): boolean {
+    const signature = readAscii(segment, SEGMENT_HEADER_BYTES, ICC_PROFILE_SIGNATURE.length)
+    return signature === ICC_PROFILE_SIGNATURE
 }
 
-/** Returns the segments after the start marker. The last one holds all of the scan data. */
-function splitSegments(jpeg: Uint8Array): Uint8Array[] {
-    if (jpeg[0] !== MARKER_PREFIX || jpeg[1] !== MARKER.startOfImage) {
-        throw new Error("jpeg does not begin with a start-of-image marker")
-    }
-    const view = new DataView(jpeg.buffer, jpeg.byteOffset, jpeg.byteLength)
-    const segments: Uint8Array[] = []
-    let offset = MARKER_BYTES
-    while (jpeg[offset + 1] !== MARKER.startOfScan) {
-        if (jpeg[offset] !== MARKER_PREFIX) {
-            throw new Error(`jpeg has no marker at offset ${offset}`)
-        }
-        const endOffset = offset + MARKER_BYTES + view.getUint16(offset + MARKER_BYTES)
-        segments.push(jpeg.subarray(offset, endOffset))
-        offset = endOffset
-    }
-    return [...segments, jpeg.subarray(offset)]
+/** The Adobe segment names the scan's color transform, so decoding needs it. */
+function isNeededForDecoding(segment: Uint8Array): boolean {
+    const marker = segment[1] ?? 0
+    const isApplication = marker >= MARKER.firstApplication && marker <= MARKER.lastApplication
+    return marker === MARKER.adobe || (!isApplication && marker !== MARKER.comment)
 }
 
 /**
- * Replaces all metadata with one JFIF segment that declares 300 dpi. The pixels are not encoded
- * again. `jpeg` must be upright, because its EXIF orientation is dropped.
+ * Replaces all metadata with a JFIF segment that declares 300 dpi and the color profile of the JPEG
+ * `profileSource`. The pixels are not encoded again. `jpeg` must be upright, because its EXIF
+ * orientation is dropped.
  */
-export function replaceJpegMetadata(jpeg: Uint8Array): Uint8Array {
+export function replaceJpegMetadata(jpeg: Uint8Array, profileSource = jpeg): Uint8Array {
+    if (!isJpeg(jpeg)) throw new Error("jpeg does not begin with a start-of-image marker")
+    const { segments, scan } = splitJpeg(jpeg)
+    if (scan.length === 0) throw new Error("jpeg has no marker for a start of scan")
     const parts = [
         JFIF_HEADER,
-        ...splitSegments(jpeg).filter((segment) => !isMetadataSegment(segment)),
+        ...splitJpeg(profileSource).segments.filter(isColorProfile),
+        ...segments.filter(isNeededForDecoding),
+        scan,
     ]
     const result = new Uint8Array(parts.reduce((byteCount, { length }) => byteCount + length, 0))
     let offset = 0

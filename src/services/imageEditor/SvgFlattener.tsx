@@ -10,7 +10,11 @@ import { manipulateImage } from "./manipulateImage"
 
 /** Android's image loader downsamples anything larger, and drawing would then upscale it. */
 const MAX_SIDE_PIXELS = 2048
-const PNG_URI_PREFIX = "data:image/png;base64,"
+
+/** Each URI is unique, because Android sends no load event for an image that it has cached. */
+function createPngDataUri(base64 = ""): string {
+    return `data:image/png;time=${Date.now()};base64,${base64}`
+}
 
 async function renderPngDataUri(image: ImageFile, files: FileStore): Promise<ImageFile> {
     const scale = Math.min(1, MAX_SIDE_PIXELS / Math.max(image.width, image.height))
@@ -20,7 +24,7 @@ async function renderPngDataUri(image: ImageFile, files: FileStore): Promise<Ima
         { format: SaveFormat.PNG, base64: true },
     )
     files.deleteTemporaryFile(uri)
-    return { uri: PNG_URI_PREFIX + base64, width, height }
+    return { uri: createPngDataUri(base64), width, height }
 }
 
 /**
@@ -49,7 +53,7 @@ export function SvgFlattener({
                 {...size}
                 href={png.uri}
                 onLoad={() =>
-                    svgRef.current?.toDataURL((base64) => onFlatten(PNG_URI_PREFIX + base64))
+                    svgRef.current?.toDataURL((base64) => onFlatten(createPngDataUri(base64)))
                 }
             />
         </Svg>

@@ -11,6 +11,10 @@ export async function manipulateImage(
     try {
         if (crop) {
             context.crop({ originX: crop.x, originY: crop.y, width: crop.size, height: crop.size })
+            // Android's bilinear filter skips pixels when one resize shrinks by more than half.
+            for (let side = crop.size / 2; side > (width ?? crop.size); side /= 2) {
+                context.resize({ width: Math.round(side) })
+            }
         }
         if (width) context.resize({ width })
         if (rotationDegrees) context.rotate(rotationDegrees)

@@ -17,6 +17,10 @@ test.each([
 test.each([
     ["a JPEG", JPEG],
     ["a motion photo", Buffer.concat([JPEG, Buffer.from("ftypmp42")])],
+    [
+        "a JPEG with padding between segments",
+        Buffer.concat([JPEG.subarray(0, 2), Buffer.from([0, 0, 0xff]), JPEG.subarray(2)]),
+    ],
     ["an RGB PNG", RGB_PNG],
     ["a HEIC", Buffer.from("\0\0\0\x18ftypheic")],
 ])("%s is complete and opaque", (_format, bytes) => {

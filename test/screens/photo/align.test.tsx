@@ -182,6 +182,18 @@ describe("importing", () => {
         expect(screen.getByRole("button", { name: "Take photo" })).toBeOnTheScreen()
     })
 
+    test("approves no head height before a line is moved", async () => {
+        await importPhoto(SIZE)
+        expect(screen.getByText("Place the lines")).toBeOnTheScreen()
+        expect(screen.queryByText(/^Within/)).toBeNull()
+    })
+
+    test("shows the head height after a line is moved", async () => {
+        await importPhoto(SIZE)
+        await press("Move line down")
+        expect(screen.getByText("1.19 in")).toBeOnTheScreen()
+    })
+
     test("refuses more than 100 megapixels before decoding", async () => {
         const { imageEditor } = await importPhoto({
             width: 12_000,

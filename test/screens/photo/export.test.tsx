@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native"
 import { decode } from "jpeg-js"
-import { drawImage, encodeJpeg } from "../../builders/drawPortrait"
+import { drawImage, drawPortrait, encodeJpeg } from "../../builders/drawPortrait"
 import { containsText, insertSegment, readDensity } from "../../builders/jpegSegments"
 import type { FakeServices } from "../../fakes/createFakeServices"
 import { press } from "../../support/renderApp"
 import { openScreen, renderReview, type DraftOptions } from "./draftSupport"
 
 const EXIF_MARKER = 0xe1
+const ICC_MARKER = 0xe2
 const ONLINE_SESSION = {
     profileId: "ana",
     passportRevision: 0,
@@ -47,6 +48,16 @@ describe("the print sheet", () => {
     test("declares 300 dpi", async () => {
         const jpeg = await saveFile(await renderSheetExport())
         expect(readDensity(jpeg)).toEqual({ unit: "dpi", x: 300, y: 300 })
+    })
+
+    test("has the color profile of the crop", async () => {
+        const cropJpeg = insertSegment(
+            encodeJpeg(drawPortrait()),
+            ICC_MARKER,
+            "ICC_PROFILE\0Display P3",
+        )
+        const jpeg = await saveFile(await renderSheetExport({ cropJpeg }))
+        expect(containsText(jpeg, "Display P3")).toBe(true)
     })
 
     test("is previewed from the file that is shared", async () => {
@@ -128,7 +139,7 @@ describe("saving and sharing", () => {
         const { photoLibrary, system } = await renderOnlineExport()
         photoLibrary.outcome = "denied"
         await press("Save to Photos")
-        await press("Open Settings")
+        await press("Open settings")
         expect(system.settingsOpenCount).toBe(1)
     })
 

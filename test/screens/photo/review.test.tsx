@@ -34,7 +34,7 @@ describe("the checklist", () => {
 
     test("uses baby wording in baby mode", async () => {
         await renderReview({ draft: { mode: "baby" } })
-        expect(screen.getByText(/Closed eyes are fine/)).toBeTruthy()
+        expect(screen.getByText(/infant’s eyes may be closed/)).toBeTruthy()
     })
 
     test("shows a failed save and leaves the item unchecked", async () => {

@@ -9,13 +9,15 @@ import { computeCrop } from "../../../domain/photo/crop"
 import type { Landmarks, Square } from "../../../domain/photo/geometry"
 import type { ImageFile } from "../../../domain/photo/source"
 import { createAlignmentState, reduceAlignment } from "./alignmentReducer"
+import { AlignmentSummary } from "./AlignmentSummary"
 import { AlignStage } from "./AlignStage"
-import { CropSummary } from "./CropSummary"
 import { NudgeControls } from "./NudgeControls"
 
 interface AlignEditorProps {
     image: ImageFile
     initialLandmarks: Landmarks
+    /** True when `initialLandmarks` has no relation to the head, as after an import. */
+    isInitialGuess?: boolean
     /** Reports its own failure, and never rejects. */
     onSave: (alignment: { landmarks: Landmarks; crop: Square }) => Promise<void>
     onRetake: () => void
@@ -25,11 +27,12 @@ interface AlignEditorProps {
 export function AlignEditor({
     image,
     initialLandmarks,
+    isInitialGuess = false,
     onSave,
     onRetake,
     onRotate,
 }: AlignEditorProps): ReactElement {
-    const [{ landmarks, selectedName }, dispatch] = useReducer(
+    const [{ landmarks, hasMoved, selectedName }, dispatch] = useReducer(
         reduceAlignment,
         createAlignmentState(image, initialLandmarks),
     )
@@ -79,7 +82,12 @@ export function AlignEditor({
                 onRotate={isSaving ? undefined : onRotate}
             />
             <ScrollView style={styles.panel} contentContainerStyle={styles.panelContent}>
-                <CropSummary image={image} landmarks={landmarks} result={result} />
+                <AlignmentSummary
+                    image={image}
+                    landmarks={landmarks}
+                    result={result}
+                    isGuess={isInitialGuess && !hasMoved}
+                />
                 <NudgeControls selectedName={selectedName} dispatch={dispatch} />
             </ScrollView>
         </Screen>

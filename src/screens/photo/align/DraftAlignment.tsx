@@ -4,9 +4,9 @@ import { useServices } from "../../../context/ServicesContext"
 import { useStores } from "../../../context/StoresContext"
 import { useSave } from "../../../hooks/useSave"
 import { hasDraftFiles } from "../drafts/hasDraftFiles"
-import { RetakePrompt } from "../drafts/RetakePrompt"
 import { useDraft } from "../drafts/useDraft"
 import { useRetake } from "../drafts/useRetake"
+import { PhotoProblem } from "../PhotoProblem"
 import { AlignEditor } from "./AlignEditor"
 
 interface DraftAlignmentProps {
@@ -22,7 +22,7 @@ export function DraftAlignment({ draftId }: DraftAlignmentProps): ReactElement {
     const retakePhoto = useRetake(draft)
 
     if (!draft || !hasDraftFiles(files, draft)) {
-        return <RetakePrompt problem="missing" draft={draft} />
+        return <PhotoProblem problem="missing" onRetake={retakePhoto} />
     }
 
     const uri = files.getPhotoUri(draft.sourceFileName)

@@ -10,8 +10,8 @@ import { useTheme } from "../../../context/ThemeContext"
 import { getInitialLandmarks } from "../../../domain/photo/framing"
 import type { NewPhotoSource } from "../../../domain/photo/source"
 import { useSave } from "../../../hooks/useSave"
+import { PhotoProblem } from "../PhotoProblem"
 import { AlignEditor } from "./AlignEditor"
-import { ImageProblem } from "./ImageProblem"
 import { useAlignNavigation } from "./useAlignNavigation"
 import { usePreparedImage } from "./usePreparedImage"
 
@@ -29,7 +29,7 @@ export function NewPhotoAlignment({ source }: NewPhotoAlignmentProps): ReactElem
     const { step, flattenerProps, rotateImage } = usePreparedImage(source)
 
     if (step.name === "too_large" || step.name === "unreadable") {
-        return <ImageProblem problem={step.name} onRetake={retakePhoto} onImport={importPhoto} />
+        return <PhotoProblem problem={step.name} onRetake={retakePhoto} onImport={importPhoto} />
     }
 
     if (step.name === "ready") {
@@ -38,6 +38,7 @@ export function NewPhotoAlignment({ source }: NewPhotoAlignmentProps): ReactElem
             <AlignEditor
                 image={image}
                 initialLandmarks={getInitialLandmarks(kind, image)}
+                isInitialGuess={kind === "import"}
                 onSave={async (alignment) => {
                     const id = createId()
                     const newDraft = { ...alignment, image, mode, profileId: profileId ?? null }

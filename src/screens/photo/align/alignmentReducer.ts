@@ -15,6 +15,7 @@ const NUDGE_RATIO = 0.01
 interface AlignmentState {
     image: Size
     landmarks: Landmarks
+    hasMoved: boolean
     selectedName: LandmarkName
     /** Where the latest drag began. `touchPosition` is in points, along the axis of the drag. */
     dragOrigin: { landmarks: Landmarks; touchPosition: number }
@@ -27,7 +28,13 @@ export type AlignmentAction =
     | { type: "nudge"; name: LandmarkName; direction: -1 | 1 }
 
 export function createAlignmentState(image: Size, landmarks: Landmarks): AlignmentState {
-    return { image, landmarks, selectedName: "crownY", dragOrigin: { landmarks, touchPosition: 0 } }
+    return {
+        image,
+        landmarks,
+        hasMoved: false,
+        selectedName: "crownY",
+        dragOrigin: { landmarks, touchPosition: 0 },
+    }
 }
 
 export function reduceAlignment(state: AlignmentState, action: AlignmentAction): AlignmentState {
@@ -45,12 +52,17 @@ export function reduceAlignment(state: AlignmentState, action: AlignmentAction):
             const distance = (action.touchPosition - dragOrigin.touchPosition) / action.scale
             return {
                 ...state,
+                hasMoved: true,
                 landmarks: moveLandmark(dragOrigin.landmarks, action.name, distance, image),
             }
         }
         case "nudge": {
             const distance = action.direction * (landmarks.chinY - landmarks.crownY) * NUDGE_RATIO
-            return { ...state, landmarks: moveLandmark(landmarks, action.name, distance, image) }
+            return {
+                ...state,
+                hasMoved: true,
+                landmarks: moveLandmark(landmarks, action.name, distance, image),
+            }
         }
     }
 }

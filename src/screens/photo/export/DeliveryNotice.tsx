@@ -27,7 +27,7 @@ export function DeliveryNotice({ outcome, isOnline }: DeliveryNoticeProps): Reac
             icon: "lock",
             title: "RenewBy can’t add to Photos",
             message: "Allow adding photos in Settings, or use Share instead.",
-            action: { label: "Open Settings", onPress: () => void system.openSettings() },
+            action: { label: "Open settings", onPress: () => void system.openSettings() },
         },
         save_failed: {
             tone: "error",

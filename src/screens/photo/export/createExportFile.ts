@@ -23,7 +23,7 @@ async function encodeJpeg(
 ): Promise<Uint8Array> {
     const { uri } = await imageEditor.renderJpeg(sourceUri, options)
     try {
-        return replaceJpegMetadata(await files.readBytes(uri))
+        return await files.readBytes(uri)
     } finally {
         files.deleteTemporaryFile(uri)
     }
@@ -36,9 +36,12 @@ async function createSheetJpeg(
 ): Promise<Uint8Array> {
     const { files, createId } = services
     const bitmap = buildSheetBitmap(await readCropPixels(files, draft), layoutName)
+    const cropJpeg = await files.readBytes(files.getPhotoUri(draft.cropFileName))
     const bitmapUri = files.writeTemporaryFile(`sheet-${createId()}.bmp`, bitmap)
     try {
-        return await encodeJpeg(services, bitmapUri, { quality: SHEET_QUALITY })
+        const jpeg = await encodeJpeg(services, bitmapUri, { quality: SHEET_QUALITY })
+        // The bitmap holds the crop's raw values, which an iPhone writes in Display P3.
+        return replaceJpegMetadata(jpeg, cropJpeg)
     } finally {
         files.deleteTemporaryFile(bitmapUri)
     }
@@ -51,7 +54,7 @@ async function createOnlineJpeg(services: Services, draft: PhotoDraft): Promise<
     if (isOnlineFileSizeValid(storedJpeg.length)) return storedJpeg
 
     for (const options of getOnlineEncodings(storedJpeg.length, draft.imageWidth)) {
-        const jpeg = await encodeJpeg(services, sourceUri, options)
+        const jpeg = replaceJpegMetadata(await encodeJpeg(services, sourceUri, options))
         if (isOnlineFileSizeValid(jpeg.length)) return jpeg
     }
     return null

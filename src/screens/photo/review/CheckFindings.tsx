@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import type { PhotoCheck } from "../../../domain/photo/draft"
 import { HINT_TEXTS, NO_HINT_TEXTS } from "./checkTexts"
-import { FindingLine } from "./FindingLine"
+import { FindingLine } from "../FindingLine"
 import type { MeasurementState } from "./useMeasurement"
 
 interface CheckFindingsProps {

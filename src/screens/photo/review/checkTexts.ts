@@ -52,7 +52,7 @@ export const CHECK_TEXTS: Record<PhotoMode, Record<PhotoCheck, CheckText>> = {
         },
         expression: {
             title: "Expression",
-            guidance: "Whole face showing, no pacifier. Closed eyes are fine.",
+            guidance: "Whole face, no pacifier. An infant’s eyes may be closed.",
             fix: "Take the pacifier away and wait for a calm moment. A tilted head is fine.",
         },
     },

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
-import { Row } from "../../../components/layout/Row"
-import { Icon } from "../../../components/typography/Icon"
-import { Text } from "../../../components/typography/Text"
+import { Row } from "../../components/layout/Row"
+import { Icon } from "../../components/typography/Icon"
+import { Text } from "../../components/typography/Text"
 
 interface FindingLineProps {
     kind: keyof typeof APPEARANCES
