@@ -2,6 +2,7 @@ import { useEffect, useImperativeHandle } from "react"
 import type { Gravity } from "../../src/domain/photo/level"
 import type { CameraServices, ViewfinderProps } from "../../src/services/camera/CameraServices"
 import { createDrawnViewfinder } from "../standIns/createDrawnViewfinder"
+import { drawSamplePhoto } from "./drawSamplePhoto"
 import type { Scenario } from "./Scenario"
 
 const DARK_WALL_COLOR = "#17191C"
@@ -58,6 +59,9 @@ export const CAPTURE_SCENARIOS: Record<string, Scenario> = {
         Viewfinder: MissingViewfinder,
     }),
     "capture-fails": createCameraScenario("Every capture fails", { Viewfinder: FailingViewfinder }),
+    "import-portrait": createCameraScenario("The library returns a drawn portrait", {
+        pickImage: async () => ({ uri: await drawSamplePhoto({}), width: 1200, height: 1600 }),
+    }),
     "import-too-large": createCameraScenario("The library returns a 108 MP photo", {
         pickImage: () => Promise.resolve({ uri: "", width: 12_000, height: 9000 }),
     }),

@@ -89,6 +89,19 @@ export const PHOTO_DRAFT_SCENARIOS: Record<string, Scenario> = {
             services.files.deletePhoto("missing-crop.jpg")
         },
     },
+    "photo-low-detail": {
+        description: "A photo whose file cannot reach 54 KB",
+        async seed(services) {
+            const { files, imageEditor } = services
+            await seedDraft(services, { id: "low" })
+            const options = { width: 120, quality: 0.5 }
+            const { uri } = await imageEditor.renderJpeg(
+                files.getPhotoUri("low-source.jpg"),
+                options,
+            )
+            await files.savePhoto(uri, "low-source.jpg")
+        },
+    },
     "photo-render-fails": {
         description: "Images cannot be cropped or encoded",
         configure(services) {

@@ -2,7 +2,6 @@ import type { Page } from "@playwright/test"
 import { defineScene } from "../support/defineScene"
 import { openTab, press } from "../support/fixtures"
 import { dragLine, importFile } from "../support/photo"
-import { drawCenteredHead } from "../support/testFigure"
 
 const PERSON = ["family", "camera-person"]
 
@@ -53,6 +52,11 @@ defineScene("capture-failed", ["family", "capture-fails"], async (page) => {
     await press(page, "Shutter")
 })
 
+defineScene("align-opening", [...PERSON, "photo-render-hangs"], async (page) => {
+    await openCamera(page)
+    await press(page, "Shutter")
+    await page.getByText("Opening the photo…").waitFor()
+})
 defineScene("align-framed", PERSON, openAlign)
 defineScene("align-zoomed", PERSON, async (page) => {
     await openAlign(page)
@@ -67,13 +71,9 @@ defineScene("align-move-closer", PERSON, async (page) => {
     await openAlign(page)
     await dragLine(page, "Chin", -100)
 })
-defineScene("align-imported", ["family"], async (page) => {
+defineScene("align-imported", ["family", "import-portrait"], async (page) => {
     await openTab(page, "Photo")
-    await importFile(
-        page,
-        "image/jpeg",
-        await drawCenteredHead(page, { width: 1600, height: 1200 }),
-    )
+    await press(page, "Import")
     await page.getByText("Place the lines").waitFor()
 })
 defineScene("align-too-large", ["family", "import-too-large"], async (page) => {

@@ -53,6 +53,7 @@ defineScene("review-hints", ["family", "photo-with-hints"], openReview)
 defineScene("review-baby", ["family", "photo-baby"], openReview)
 defineScene("review-old", ["family", "photo-old"], openReview)
 defineScene("review-unmeasured", [...MAYA_DRAFT, "write-fails"], openReview)
+defineScene("review-too-small", ["family", "photo-too-small"], openReview)
 defineScene("review-missing", ["family", "photo-missing"], openDraft)
 defineScene("review-enlarged", MAYA_DRAFT, async (page) => {
     await openReview(page)
@@ -68,7 +69,12 @@ defineScene("export-six-copies", MAYA_DRAFT, async (page) => {
 defineScene("export-online", MAYA_DRAFT, async (page) => {
     await openExport(page)
     await press(page, "Online renewal", "radio")
-    await page.getByText("Uncropped JPEG").waitFor()
+    await page.getByText("no location data").waitFor()
+})
+defineScene("export-online-refused", ["family", "photo-low-detail"], async (page) => {
+    await openExport(page)
+    await press(page, "Online renewal", "radio")
+    await page.getByText("This photo can’t be uploaded").waitFor()
 })
 defineScene("export-with-faults", ["family", "photo-with-hints"], openSheet)
 defineScene("export-progress", [...MAYA_DRAFT, "photo-render-hangs"], openExport)

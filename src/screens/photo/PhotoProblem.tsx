@@ -5,7 +5,7 @@ import { Screen } from "../../components/layout/Screen"
 import { ScreenHeader } from "../../components/layout/ScreenHeader"
 import { CROP_SIDE_PIXELS } from "../../domain/photo/geometry"
 import { MAX_IMPORT_MEGAPIXELS } from "../../domain/photo/imageFormat"
-import { CameraIllustration } from "./CameraIllustration"
+import { PhotoIllustration } from "./PhotoIllustration"
 
 interface PhotoProblemProps {
     problem: keyof typeof CONTENT
@@ -20,7 +20,7 @@ const CONTENT = {
     },
     unreadable: {
         title: "Couldn’t open that photo",
-        message: "The file is damaged or isn’t a photo. Import another one, or take a new photo.",
+        message: "The file is damaged or isn’t a photo. Import another, or take a new one.",
     },
     missing: {
         title: "This photo is missing",
@@ -47,7 +47,7 @@ export function PhotoProblem({ problem, onRetake, onImport }: PhotoProblemProps)
             }
         >
             <EmptyState
-                illustration={<CameraIllustration badge="warning" />}
+                illustration={<PhotoIllustration subject="photo" badge="warning" />}
                 {...CONTENT[problem]}
             />
         </Screen>

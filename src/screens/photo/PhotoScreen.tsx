@@ -18,7 +18,7 @@ export function PhotoScreen(): ReactElement {
     return (
         <Screen footer={<PhotoActions profileId={profileId} mode={mode} />}>
             <Stack>
-                <PageTitle title="Photo" subtitle="Take a 2 × 2 in passport photo at home" />
+                <PageTitle title="Photo" subtitle="Take a passport photo at home" />
                 <PersonPicker
                     label="Whose photo?"
                     profileId={profileId ?? null}

@@ -20,7 +20,8 @@ interface LandmarkLineProps {
 }
 
 const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }]
-const LINE_WIDTH = 3
+/** Includes the dark edges, which show the line on a white wall. */
+const LINE_WIDTH = 4
 /** Wide enough for the center line's label. */
 const COLUMN_WIDTH = 88
 
@@ -77,9 +78,7 @@ export function LandmarkLine({
                 style={[
                     styles.line,
                     isVertical ? styles.verticalLine : styles.horizontalLine,
-                    isSelected
-                        ? { backgroundColor: colors.primary, borderColor: CAMERA_COLORS.halo }
-                        : styles.unselectedLine,
+                    { backgroundColor: isSelected ? colors.primary : CAMERA_COLORS.white },
                 ]}
             />
             <LineLabel
@@ -111,8 +110,7 @@ const styles = StyleSheet.create({
         justifyContent: "center",
         paddingBottom: SPACING.sm,
     },
-    line: { position: "absolute", borderWidth: StyleSheet.hairlineWidth },
-    unselectedLine: { backgroundColor: CAMERA_COLORS.halo, borderColor: CAMERA_COLORS.white },
+    line: { position: "absolute", borderWidth: 1, borderColor: CAMERA_COLORS.label },
     horizontalLine: { left: 0, right: 0, height: LINE_WIDTH },
     verticalLine: { top: 0, bottom: 0, width: LINE_WIDTH },
 })

@@ -19,9 +19,9 @@ const OPTIONS = [
 ] as const
 
 const INSTRUCTIONS: Record<LandmarkName, string> = {
-    crownY: "Drag the line to the top of the head, not the hair",
-    chinY: "Drag the line to the bottom of the chin",
-    centerX: "Drag the line to the middle of the face",
+    crownY: "Drag to the top of the head, not counting the hair",
+    chinY: "Drag to the bottom of the chin",
+    centerX: "Drag to the middle of the face",
 }
 
 const VERTICAL_NUDGES = [

@@ -3,7 +3,7 @@ import { Button } from "../../../components/button/Button"
 import { EmptyState } from "../../../components/feedback/EmptyState"
 import { Screen } from "../../../components/layout/Screen"
 import { ScreenHeader } from "../../../components/layout/ScreenHeader"
-import { CameraIllustration } from "../CameraIllustration"
+import { PhotoIllustration } from "../PhotoIllustration"
 
 interface CameraUnavailableProps {
     reason: keyof typeof CONTENT
@@ -53,7 +53,7 @@ export function CameraUnavailable({
             }
         >
             <EmptyState
-                illustration={<CameraIllustration badge={badge} />}
+                illustration={<PhotoIllustration subject="camera" badge={badge} />}
                 title={title}
                 message={message}
             />

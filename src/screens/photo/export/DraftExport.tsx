@@ -32,13 +32,13 @@ const LAYOUT_OPTIONS = [
         name: "two_copies",
         icon: "table-columns",
         title: "Two copies",
-        detail: "Best: has cut marks and a ruler",
+        detail: "Best: cut marks and a ruler",
     },
     {
         name: "six_copies",
         icon: "table-cells",
         title: "Six copies",
-        detail: "Printers may trim the outer edges",
+        detail: "Printers may trim the edges",
     },
 ] as const
 
@@ -115,7 +115,7 @@ export function DraftExport({ draft }: DraftExportProps): ReactElement {
                     </Stack>
                 )}
             </Stack>
-            <ExportSteps format={format} />
+            {file?.status !== "size_out_of_range" && <ExportSteps format={format} />}
         </Screen>
     )
 }

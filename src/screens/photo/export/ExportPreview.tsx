@@ -39,7 +39,7 @@ export function ExportPreview({ draft, format, file }: ExportPreviewProps): Reac
 
     function getCaption(): string {
         if (!file) return isOnline ? "Making the file…" : "Making the sheet…"
-        if (isOnline) return `Uncropped JPEG · ${formatFileSize(file.byteCount)} · no location data`
+        if (isOnline) return `JPEG · ${formatFileSize(file.byteCount)} · no location data`
         return `4 × 6 in · ${PRINT_DPI} dpi · each photo 2 × 2 in`
     }
 

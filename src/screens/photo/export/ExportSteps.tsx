@@ -62,8 +62,8 @@ const STEPS: Record<ExportFormat, Step[]> = {
 export function ExportSteps({ format }: ExportStepsProps): ReactElement {
     return (
         <Section title={format === "online" ? "How to upload it" : "How to order it"}>
-            {STEPS[format].map((step) => (
-                <ListRow key={step.title} {...step} />
+            {STEPS[format].map((step, index, steps) => (
+                <ListRow key={step.title} {...step} hasDivider={index < steps.length - 1} />
             ))}
         </Section>
     )

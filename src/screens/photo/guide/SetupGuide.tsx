@@ -15,7 +15,7 @@ const TIPS: Record<PhotoMode, { icon: IconName; title: string; detail: string }[
         {
             icon: "paint-roller",
             title: "Plain white or off-white wall",
-            detail: "Stand clear of it, so there’s no shadow",
+            detail: "Step away to avoid shadows",
         },
         { icon: "cloud-sun", title: "Daylight from the front", detail: "Face a window" },
         { icon: "glasses", title: "No glasses", detail: "Eyes open, mouth closed" },

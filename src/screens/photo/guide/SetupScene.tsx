@@ -39,7 +39,12 @@ export function SetupScene({ mode }: SetupSceneProps): ReactElement {
             <G clipPath={`url(#${clipId})`}>
                 <Rect width={WIDTH} height={HEIGHT} fill={colors.primaryContainer} />
 
-                <Path d="M80 42l33-8v116l-33-32Z" fill={sun} opacity={0.3} />
+                <Path
+                    d="M91 62l14-4M91 80h14M91 98l14 4"
+                    stroke={sun}
+                    strokeWidth={3.5}
+                    strokeLinecap="round"
+                />
                 <Rect x={24} y={40} width={58} height={80} rx={7} fill={sky} />
                 <Circle cx={53} cy={80} r={17} fill={sun} />
                 <G fill="none" stroke={colors.primary} strokeLinecap="round">

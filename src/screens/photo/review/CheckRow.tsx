@@ -23,6 +23,8 @@ interface CheckRowProps {
 
 /** With less room than this for the text, the buttons wrap below it. */
 const MIN_TEXT_WIDTH = 130
+/** Keeps the scaled width inside a 320 pt screen. */
+const MAX_WIDTH_SCALE = 2
 
 export function CheckRow({ draft, check, measurement, fixAction }: CheckRowProps): ReactElement {
     const { colors } = useTheme()
@@ -30,6 +32,7 @@ export function CheckRow({ draft, check, measurement, fixAction }: CheckRowProps
     const { photoDrafts } = useStores()
     const save = useSave()
     const { title, guidance, fix } = CHECK_TEXTS[draft.mode][check]
+    const minWidth = MIN_TEXT_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE)
     const state = draft.checks[check]
 
     function saveVerdict(verdict: CheckState): void {
@@ -51,7 +54,7 @@ export function CheckRow({ draft, check, measurement, fixAction }: CheckRowProps
     return (
         <Stack gap="ms" style={[styles.row, { borderColor: colors.divider }]}>
             <Row gap="ms" wrap>
-                <Stack gap="xxs" fill style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
+                <Stack gap="xxs" fill style={{ minWidth }}>
                     <Text variant="bodyStrong">{title}</Text>
                     <Text variant="caption" color="secondaryText">
                         {guidance}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { StyleSheet, useWindowDimensions } from "react-native"
+import { StyleSheet } from "react-native"
 import { Button } from "../../../components/button/Button"
 import { Row } from "../../../components/layout/Row"
 import { Stack } from "../../../components/layout/Stack"
@@ -14,15 +14,12 @@ interface CropSummaryProps {
     onAdjust: () => void
 }
 
-/** With less room than this, the figures wrap below the photo. */
-const MIN_FIGURE_WIDTH = 110
-
+/** The values wrap below the photo when large text does not fit beside it. */
 export function CropSummary({ draft, onAdjust }: CropSummaryProps): ReactElement {
-    const { fontScale } = useWindowDimensions()
     return (
         <Row gap="md" align="flex-start" wrap>
             <MeasuredCrop draft={draft} />
-            <Stack gap="sm" fill style={{ minWidth: MIN_FIGURE_WIDTH * fontScale }}>
+            <Stack gap="sm" style={styles.values}>
                 <HeadHeight
                     label="Head height"
                     landmarks={draft.landmarks}
@@ -50,5 +47,6 @@ export function CropSummary({ draft, onAdjust }: CropSummaryProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+    values: { flexGrow: 1, maxWidth: "100%" },
     adjust: { alignSelf: "flex-start", marginVertical: -SPACING.xs },
 })

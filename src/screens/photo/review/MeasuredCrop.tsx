@@ -81,7 +81,7 @@ export function MeasuredCrop({ draft }: MeasuredCropProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    container: { width: "52%" },
+    container: { flexBasis: "45%", flexGrow: 1 },
     frame: { aspectRatio: 1, borderWidth: 1, borderRadius: RADIUS.tile, overflow: "hidden" },
     zoomBadge: {
         position: "absolute",
