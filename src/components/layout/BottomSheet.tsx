@@ -102,7 +102,7 @@ export function BottomSheet({
                                 variant="heading"
                                 role="heading"
                                 numberOfLines={3}
-                                maxFontSizeMultiplier={1.5}
+
                                 style={styles.fill}
                             >
                                 {title}

@@ -10,7 +10,7 @@ interface PageTitleProps {
 export function PageTitle({ title, subtitle }: PageTitleProps): ReactElement {
     return (
         <Stack gap="xs">
-            <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+            <Text variant="title" role="heading">
                 {title}
             </Text>
             {subtitle !== undefined && <Text color="secondaryText">{subtitle}</Text>}

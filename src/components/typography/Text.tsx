@@ -10,6 +10,9 @@ interface TextProps extends NativeTextProps {
     align?: TextStyle["textAlign"]
 }
 
+/** Headings start large, so they grow less than body text and keep numbers on one line. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 1.5 }
+
 export function Text({
     variant = "body",
     color = "text",
@@ -20,6 +23,7 @@ export function Text({
     const { colors } = useTheme()
     return (
         <NativeText
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
             style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
             {...props}
         />

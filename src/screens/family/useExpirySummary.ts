@@ -28,7 +28,8 @@ export function useExpirySummary({ expiryDate, passportType }: Profile): ExpiryS
     return {
         status: getPassportStatus(expiryDate, today),
         countdown,
-        countdownText: formatCountdown(countdown),
+        // A no-break space keeps each number on the line of its unit.
+        countdownText: formatCountdown(countdown).replace(/(\d) /g, "$1\u00a0"),
         expiryText: `${prefix} ${formatDate(expiryDate)}`,
         remainingFraction: getRemainingFraction(expiryDate, today),
     }

@@ -17,7 +17,7 @@ export function StepIntroduction({
         <Stack gap="lg">
             <Stack align="center">{illustration}</Stack>
             <Stack gap="sm">
-                <Text variant="title" role="heading" align="center" maxFontSizeMultiplier={1.5}>
+                <Text variant="title" role="heading" align="center">
                     {title}
                 </Text>
                 <Text color="secondaryText" align="center">

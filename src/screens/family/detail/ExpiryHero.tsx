@@ -22,8 +22,6 @@ export function ExpiryHero({ profile }: ExpiryHeroProps): ReactElement {
         useExpirySummary(profile)
     const appearance = STATUS_APPEARANCE[status]
     const largestPart = countdown && getCountdownParts(countdown)[0]
-    // A no-break space keeps each number on the line of its unit.
-    const unbrokenCountdownText = countdownText.replace(/(\d) /g, "$1\u00a0")
 
     return (
         <Row gap="md" wrap>
@@ -44,7 +42,7 @@ export function ExpiryHero({ profile }: ExpiryHeroProps): ReactElement {
             <Stack gap="sm" align="flex-start" style={styles.summary}>
                 <Chip {...appearance} />
                 <Stack gap="xxs" style={styles.lines}>
-                    <Text variant="subheading">{unbrokenCountdownText}</Text>
+                    <Text variant="subheading">{countdownText}</Text>
                     <Text variant="detail" color="secondaryText">
                         {expiryText}
                     </Text>
