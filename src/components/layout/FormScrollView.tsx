@@ -1,8 +1,15 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from "react"
-import { Keyboard, ScrollView, TextInput, type ScrollViewProps, type View } from "react-native"
+import { useEffect, useRef, type ReactElement, type RefObject } from "react"
+import {
+    Keyboard,
+    ScrollView,
+    StyleSheet,
+    TextInput,
+    View,
+    type ScrollViewProps,
+} from "react-native"
 
 interface FormScrollViewProps extends Pick<ScrollViewProps, "children" | "contentContainerStyle"> {
-    ref?: Ref<ScrollView>
+    ref?: RefObject<ScrollView | null>
 }
 
 /** Fits a field's label above the input, or its error below. */
@@ -10,37 +17,49 @@ const INPUT_MARGIN = 48
 
 /**
  * Scrolls the focused input into view once the keyboard has reduced this view's height. Android
- * does that itself, but iOS leaves the input behind the footer or the keyboard.
+ * does that itself, but iOS can leave the input behind the footer or the keyboard.
  */
-export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactElement {
-    const scrollRef = useRef<ScrollView>(null!)
-    const contentRef = useRef<View>(null!)
+export function FormScrollView({
+    ref,
+    children,
+    contentContainerStyle,
+}: FormScrollViewProps): ReactElement {
+    const defaultRef = useRef<ScrollView>(null)
+    const scrollRef = ref ?? defaultRef
+    const contentRef = useRef<View>(null)
     const viewport = useRef({ offsetY: 0, height: 0 })
-    useImperativeHandle(ref, () => scrollRef.current)
 
     useEffect(() => {
         function revealInput(_x: number, y: number, _width: number, height: number): void {
             const bottomAlignedY = y + height + INPUT_MARGIN - viewport.current.height
             const offsetY = Math.min(bottomAlignedY, y - INPUT_MARGIN)
-            if (offsetY > viewport.current.offsetY) scrollRef.current.scrollTo({ y: offsetY })
+            if (offsetY > viewport.current.offsetY) scrollRef.current?.scrollTo({ y: offsetY })
         }
 
-        // measureLayout does not call back for an input outside this view's content.
-        const subscription = Keyboard.addListener("keyboardDidShow", () =>
-            TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, revealInput),
-        )
+        const subscription = Keyboard.addListener("keyboardDidShow", () => {
+            if (!contentRef.current) return
+            // measureLayout does not call back for an input outside the content.
+            TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, revealInput)
+        })
         return () => subscription.remove()
-    }, [])
+    }, [scrollRef])
 
     return (
         <ScrollView
             ref={scrollRef}
-            innerViewRef={contentRef}
             keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.container}
             scrollEventThrottle={100}
             onScroll={({ nativeEvent }) => (viewport.current.offsetY = nativeEvent.contentOffset.y)}
             onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
-            {...props}
-        />
+        >
+            <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+                {children}
+            </View>
+        </ScrollView>
     )
 }
+
+const styles = StyleSheet.create({
+    container: { flexGrow: 1 },
+})

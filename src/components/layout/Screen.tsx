@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { use, type ReactElement, type ReactNode, type Ref } from "react"
+import { use, type ReactElement, type ReactNode, type RefObject } from "react"
 import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { SPACING } from "../../config/theme/metrics"
@@ -13,7 +13,7 @@ interface ScreenProps {
     footer?: ReactNode
     /** When false, the content gets no ScrollView and no padding, as a list or the camera needs. */
     isScrollable?: boolean
-    scrollRef?: Ref<ScrollView>
+    scrollRef?: RefObject<ScrollView | null>
 }
 
 export function Screen({
