@@ -1,5 +1,7 @@
 import { addCalendarDays, countDaysBetween, type IsoDate } from "./dates"
+import type { FeeChoices } from "./feeCalculation"
 import { getWorstCaseDays } from "./processingTime"
+import type { PassportType } from "./profile"
 import type { QuizAnswers } from "./quizAnswers"
 
 /** Cheapest first. Applying in person (DS-11) takes as long as renewing by mail. */
@@ -21,6 +23,16 @@ export function selectTripService(arrivalDate: IsoDate, today: IsoDate): TripSer
         applyByDate: addCalendarDays(arrivalDate, -getWorstCaseDays(candidate) - 1),
     })).find(({ applyByDate }) => applyByDate >= today)
     return service ?? { name: "agency" }
+}
+
+/** Returns the fee inputs that get the holder of `passportType` a book through `service`. */
+export function getTripChoices(service: TripService, passportType: PassportType): FeeChoices {
+    const isRoutine = service.name === "routine"
+    return {
+        expedited: !isRoutine,
+        fastReturn: !isRoutine && service.name !== "expedited",
+        ...(passportType === "card" && { product: "book" }),
+    }
 }
 
 export function getTravelWindow(

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { ConsentSituation } from "../domain/consent/situation"
+import type { FeeChoices } from "../domain/feeCalculation"
 import type { AlignSource, PhotoMode } from "../domain/photo/source"
 import type { QuizAnswers } from "../domain/quizAnswers"
 
@@ -23,8 +24,12 @@ export type RootStackParams = {
     Tabs: NavigatorScreenParams<TabParams> | undefined
     ProfileEditor: { profileId?: string }
     ProfileDetail: { profileId: string }
-    Quiz: { profileId?: string; travelWindow?: QuizAnswers["travelWindow"] }
-    QuizResult: { profileId?: string; answers: QuizAnswers }
+    Quiz: {
+        profileId?: string
+        travelWindow?: QuizAnswers["travelWindow"]
+        tripChoices?: FeeChoices
+    }
+    QuizResult: { profileId?: string; answers: QuizAnswers; tripChoices?: FeeChoices }
     Fees: { profileId?: string }
     Checklist: { profileId?: string }
     PhotoGuide: { profileId?: string }

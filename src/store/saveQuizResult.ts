@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex"
 import { toIsoDate } from "../domain/dates"
+import type { FeeChoices } from "../domain/feeCalculation"
 import { getRecordOwner, isOwnedBy } from "../domain/personRecord"
 import type { Profile } from "../domain/profile"
 import { areAnswersEqual } from "../domain/quizAnswers"
@@ -10,23 +11,39 @@ import type { Stores } from "./createStores"
 const mutex = new Mutex()
 
 /** Writes nothing when `result` is already saved. Otherwise the fee inputs are also removed. */
-export function saveQuizResult(
+async function replaceQuizResult(
     { quizSessions, feeCalculations, clock }: Stores,
     profile: Profile | undefined,
     { answers, route }: QuizResult,
 ): Promise<void> {
+    const { now } = clock.getState()
+    const session = quizSessions.getData().find((record) => isOwnedBy(record, profile))
+    const previous = session && refreshQuizResult(session, profile, toIsoDate(now))
+    if (previous?.route === route && areAnswersEqual(previous.answers, answers)) return
+    // Removing first ensures that an interruption cannot pair the new route with old inputs.
+    await feeCalculations.remove(profile)
+    await quizSessions.save(profile, () => ({
+        ...getRecordOwner(profile),
+        answers,
+        route,
+        completedAt: now.toISOString(),
+    }))
+}
+
+/** `tripChoices` prefills the fee inputs, unless the user has already saved the calculator. */
+export function saveQuizResult(
+    stores: Stores,
+    profile: Profile | undefined,
+    result: QuizResult,
+    tripChoices?: FeeChoices,
+): Promise<void> {
     return mutex.runExclusive(async () => {
-        const { now } = clock.getState()
-        const session = quizSessions.getData().find((record) => isOwnedBy(record, profile))
-        const previous = session && refreshQuizResult(session, profile, toIsoDate(now))
-        if (previous?.route === route && areAnswersEqual(previous.answers, answers)) return
-        // Removing first ensures that an interruption cannot pair the new route with old inputs.
-        await feeCalculations.remove(profile)
-        await quizSessions.save(profile, () => ({
-            ...getRecordOwner(profile),
-            answers,
-            route,
-            completedAt: now.toISOString(),
-        }))
+        await replaceQuizResult(stores, profile, result)
+        if (!tripChoices) return
+        await stores.feeCalculations.save(profile, (previous) =>
+            previous?.isReviewed
+                ? previous
+                : { ...previous, ...getRecordOwner(profile), ...tripChoices },
+        )
     })
 }

@@ -5,6 +5,7 @@ import { QuizScreen } from "../../src/screens/prepare/quiz/QuizScreen"
 import { buildProfile } from "../builders/buildProfile"
 import { setAppState } from "../support/appState"
 import { openCountry } from "../support/directory"
+import { answerQuestions } from "../support/quiz"
 import { launchApp, openTab, pickDate, press, renderApp } from "../support/renderApp"
 
 const EXPIRING_PROFILE = buildProfile({ expiryDate: "2027-05-22" })
@@ -83,6 +84,7 @@ describe("each traveller's line", () => {
         expect(screen.UNSAFE_getByType(QuizScreen).props.route.params).toEqual({
             profileId: "ana",
             travelWindow: "6_to_10_weeks",
+            tripChoices: { expedited: true, fastReturn: false },
         })
     })
 })
@@ -188,4 +190,26 @@ describe("the consent letter", () => {
 test("the trip check says that it does not cover visas", async () => {
     await planTrip("Thailand", [])
     expect(screen.getByText(/passport validity only, not visas/)).toBeOnTheScreen()
+})
+
+describe("the fee that follows the trip check", () => {
+    async function openFees(profile: Profile, arrivalDate: string) {
+        await planTrip("Thailand", [profile], arrivalDate, arrivalDate)
+        await press(/^Ana Lopez/)
+        await answerQuestions(/^I have it/, /^No, it’s all correct/, /^In the U.S./)
+        await press("Continue to fees")
+    }
+
+    test.each([
+        ["2027-02-24", "expedited service and 1-3 day delivery", "$216.87"],
+        ["2027-03-05", "expedited service", "$190.00"],
+    ])("an arrival on %s is priced by mail with %s", async (arrivalDate, _service, total) => {
+        await openFees(EXPIRING_PROFILE, arrivalDate)
+        expect(screen.getByLabelText(`Your check, ${total}`)).toBeOnTheScreen()
+    })
+
+    test("a card holder is priced for a book", async () => {
+        await openFees({ ...EXPIRING_PROFILE, passportType: "card" }, "2027-05-01")
+        expect(screen.getByLabelText("Your check, $130.00")).toBeOnTheScreen()
+    })
 })

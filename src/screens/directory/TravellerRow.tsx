@@ -14,7 +14,7 @@ import { useStores } from "../../context/StoresContext"
 import { useTheme } from "../../context/ThemeContext"
 import type { Profile } from "../../domain/profile"
 import { checkTrip, isNewPassportRequired, type Trip, type TripStatus } from "../../domain/trip"
-import { getTravelWindow, selectTripService } from "../../domain/tripService"
+import { getTravelWindow, getTripChoices, selectTripService } from "../../domain/tripService"
 import { useToday } from "../../hooks/useClock"
 import { useFormats } from "../../hooks/useFormats"
 import { usePersonRecord } from "../../hooks/useStoredData"
@@ -69,19 +69,20 @@ export function TravellerRow({ profile, trip }: TravellerRowProps): ReactElement
         )
     }
 
-    const service = describeService(
-        profile,
-        selectTripService(trip.arrivalDate, today),
-        today,
-        formatDate,
-    )
+    const tripService = selectTripService(trip.arrivalDate, today)
+    const service = describeService(profile, tripService, today, formatDate)
 
     function openQuiz(): void {
         const travelWindow = getTravelWindow(trip.arrivalDate, today)
+        const tripChoices = getTripChoices(tripService, passportType)
         if (quizSession?.answers.travelWindow === travelWindow) {
-            navigation.navigate("QuizResult", { profileId, answers: quizSession.answers })
+            navigation.navigate("QuizResult", {
+                profileId,
+                answers: quizSession.answers,
+                tripChoices,
+            })
         } else {
-            navigation.navigate("Quiz", { profileId, travelWindow })
+            navigation.navigate("Quiz", { profileId, travelWindow, tripChoices })
         }
     }
 

@@ -41,7 +41,11 @@ export function QuizResultScreen({
     const showToast = useToast()
     const isReducedMotion = useReducedMotion()
     const profile = useProfile(profileId)
-    const { initialAnswers, result, setResult, saveResult } = useQuizResult(profile, params.answers)
+    const { initialAnswers, result, setResult, saveResult } = useQuizResult(
+        profile,
+        params.answers,
+        params.tripChoices,
+    )
     const [isErrorShown, setIsErrorShown] = useState(false)
     const scrollRef = useRef<ScrollView>(null)
     const detailsOffset = useRef(0)

@@ -20,7 +20,7 @@ import { SignpostIllustration } from "./SignpostIllustration"
 import { useQuiz } from "./useQuiz"
 
 export function QuizScreen({ navigation, route }: RootScreenProps<"Quiz">): ReactElement {
-    const { profileId, travelWindow } = route.params
+    const { profileId, travelWindow, tripChoices } = route.params
     const profile = useProfile(profileId)
     const today = useToday()
     // Fixed at mount, so that the list of questions cannot shift under the current step.
@@ -40,7 +40,7 @@ export function QuizScreen({ navigation, route }: RootScreenProps<"Quiz">): Reac
     }
 
     function handleNext(): void {
-        if (isLastStep) navigation.replace("QuizResult", { profileId, answers })
+        if (isLastStep) navigation.replace("QuizResult", { profileId, answers, tripChoices })
         else showStep(stepIndex + 1)
     }
 

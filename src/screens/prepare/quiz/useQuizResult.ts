@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react"
 import { useStores } from "../../../context/StoresContext"
+import type { FeeChoices } from "../../../domain/feeCalculation"
 import type { Profile } from "../../../domain/profile"
 import type { QuizAnswers } from "../../../domain/quizAnswers"
 import { createQuizResult, refreshQuizResult, type QuizResult } from "../../../domain/quizSession"
@@ -21,18 +22,26 @@ interface QuizResultState {
 export function useQuizResult(
     profile: Profile | undefined,
     quizAnswers: QuizAnswers,
+    tripChoices: FeeChoices | undefined,
 ): QuizResultState {
     const stores = useStores()
     const save = useSave()
     const savedSession = usePersonRecord(stores.quizSessions, profile)
     const today = useToday()
-    const [initialResult] = useState(() =>
-        refreshQuizResult(createQuizResult(quizAnswers, savedSession), profile, today),
-    )
+    const [initialResult] = useState(() => {
+        const { answers, route } = createQuizResult(quizAnswers, savedSession)
+        // Online renewal can be neither expedited nor turn a card into a book.
+        const isMailRequired = route === "opr" && (tripChoices?.expedited || tripChoices?.product)
+        return refreshQuizResult(
+            { answers, route: isMailRequired ? "ds82" : route },
+            profile,
+            today,
+        )
+    })
     const [result, setResult] = useState(initialResult)
 
     function saveResult(): Promise<boolean> {
-        return save(saveQuizResult(stores, profile, result))
+        return save(saveQuizResult(stores, profile, result, tripChoices))
     }
 
     // An edit of the profile must not trigger a save: its new dates invalidate this result.
