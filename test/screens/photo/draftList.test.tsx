@@ -18,7 +18,7 @@ test("a row shows the person, the date and the progress", async () => {
 
 test("a row says when the photo is older than six months", async () => {
     await renderDraftList({ draft: { createdAt: "2026-07-01T17:00:00.000Z" } })
-    expect(screen.getByText("Over 6 months old")).toBeTruthy()
+    expect(screen.getByText("6+ months old")).toBeTruthy()
 })
 
 test("a row says when the photo's file is missing", async () => {

@@ -19,7 +19,7 @@ const OPTIONS = [
 ] as const
 
 const INSTRUCTIONS: Record<LandmarkName, string> = {
-    crownY: "Drag to the top of the head, not counting the hair",
+    crownY: "Drag the line to the top of the head, not the hair",
     chinY: "Drag to the bottom of the chin",
     centerX: "Drag to the middle of the face",
 }

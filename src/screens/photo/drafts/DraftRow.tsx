@@ -42,7 +42,7 @@ function getStatusChip(
     const failCount = countChecks(draft, "fail")
     if (!hasFiles) return { label: "Missing: retake", tone: "error", icon: "circle-exclamation" }
     if (isDraftOutdated(draft, today)) {
-        return { label: "Over 6 months old", tone: "warning", icon: "clock" }
+        return { label: "6+ months old", tone: "warning", icon: "clock" }
     }
     if (failCount > 0) return { label: `${failCount} to fix`, tone: "error", icon: "xmark" }
     if (passCount === PHOTO_CHECKS.length) {

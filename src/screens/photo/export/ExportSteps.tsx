@@ -29,7 +29,7 @@ const STEPS: Record<ExportFormat, Step[]> = {
         {
             icon: "ruler",
             title: "Measure before cutting",
-            detail: "The printed ruler must be exactly 2 in. Then cut along the marks.",
+            detail: "Check that the ruler is 2 inches, then cut along the marks",
         },
     ],
     six_copies: [
