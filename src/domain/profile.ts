@@ -74,9 +74,10 @@ export function hasSameDates(
 }
 
 export function sortByUrgency(profiles: Profile[]): Profile[] {
-    return [...profiles].sort(
-        (first, second) => Date.parse(first.expiryDate) - Date.parse(second.expiryDate),
-    )
+    return profiles
+        .map((profile) => ({ profile, expiryTime: Date.parse(profile.expiryDate) }))
+        .sort((first, second) => first.expiryTime - second.expiryTime)
+        .map(({ profile }) => profile)
 }
 
 export function getFirstName(name: string): string {

@@ -1,5 +1,6 @@
+import { addMonths } from "date-fns/addMonths"
 import * as v from "valibot"
-import { addCalendarMonths, timestampSchema, toLocalDate, type IsoDate } from "./dates"
+import { timestampSchema, toLocalDate, type IsoDate } from "./dates"
 import type { Profile } from "./profile"
 
 export const REMINDER_OFFSET_MONTHS = [12, 9, 6, 3, 1]
@@ -32,9 +33,10 @@ export interface ReminderContent {
 
 /** Returns the five reminder times for `expiryDate`, earliest first. */
 export function getReminderTimes(expiryDate: IsoDate): { offsetMonths: number; fireAt: Date }[] {
+    const expiryTime = toLocalDate(expiryDate, REMINDER_HOUR)
     return REMINDER_OFFSET_MONTHS.map((offsetMonths) => ({
         offsetMonths,
-        fireAt: toLocalDate(addCalendarMonths(expiryDate, -offsetMonths), REMINDER_HOUR),
+        fireAt: addMonths(expiryTime, -offsetMonths),
     }))
 }
 
