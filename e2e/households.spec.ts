@@ -68,7 +68,6 @@ test("a name change in the passport’s first year is free", async ({ page }) =>
 
 test("a baby’s first passport is applied for in person, for $100 and $35", async ({ page }) => {
     await press(page, "Get a first passport")
-    await answerQuestions(page, /^This is a first passport/)
     await expectRoute(page, "Apply in person", "DS-11")
     await selectDetails(page, "Under 16", "In the U.S.", "Later or none")
     await press(page, "Continue to fees")

@@ -48,6 +48,17 @@ export const DEVICE_SCENARIOS: Record<string, Scenario> = {
             }
         },
     },
+    "render-fails": {
+        description: "Opening a date picker throws while rendering",
+        configure(services) {
+            services.datePicker = {
+                kind: "wheel",
+                Wheel() {
+                    throw new Error("Rendering failure injected by the selected scenario")
+                },
+            }
+        },
+    },
     "cannot-dial": {
         description: "The device cannot place calls",
         configure(services) {

@@ -53,3 +53,8 @@ defineScene("editor-save-failed", ["family", "write-fails"], async (page) => {
     await openEditor(page)
     await press(page, "Save")
 })
+defineScene("editor-crashed", ["family", "render-fails"], async (page) => {
+    await openEditor(page)
+    await press(page, /^Date of birth/)
+    await page.getByText("Something went wrong").waitFor()
+})

@@ -16,7 +16,9 @@ export async function scaleText(page: Page, textScale: number) {
         }
 
         const texts = [
-            ...document.querySelectorAll<HTMLElement>("[dir=auto], input, textarea"),
+            ...document.querySelectorAll<HTMLElement>(
+                "[dir=auto], [dir=auto] span, input, textarea",
+            ),
         ].map((element) => {
             const { fontSize, lineHeight } = getComputedStyle(element)
             return { element, fontSize, lineHeight, scale: getScale(element) }

@@ -46,7 +46,11 @@ export function FamilyScreen(): ReactElement {
                     <Button
                         label="Get a first passport"
                         variant="text"
-                        onPress={() => navigation.navigate("Quiz", {})}
+                        onPress={() =>
+                            navigation.navigate("QuizResult", {
+                                answers: { passportCondition: "none" },
+                            })
+                        }
                     />
                 </EmptyState>
             </Screen>

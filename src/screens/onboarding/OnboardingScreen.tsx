@@ -5,6 +5,7 @@ import { IconButton } from "../../components/button/IconButton"
 import { Row } from "../../components/layout/Row"
 import { Screen } from "../../components/layout/Screen"
 import { Stack } from "../../components/layout/Stack"
+import { Text } from "../../components/typography/Text"
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../config/theme/metrics"
 import { useServices } from "../../context/ServicesContext"
 import { useStores } from "../../context/StoresContext"
@@ -66,10 +67,23 @@ export function OnboardingScreen(): ReactElement {
     )
     const footer =
         stepIndex < STEPS.length - 1 ? (
-            <Button
-                label={stepIndex === 0 ? "Get started" : "Continue"}
-                onPress={() => setStepIndex(stepIndex + 1)}
-            />
+            <>
+                {stepIndex === 0 && (
+                    <Text
+                        variant="caption"
+                        color="secondaryText"
+                        align="center"
+                        maxFontSizeMultiplier={1.5}
+                    >
+                        RenewBy is not affiliated with any government. The official source is the
+                        U.S. Department of State, at travel.state.gov.
+                    </Text>
+                )}
+                <Button
+                    label={stepIndex === 0 ? "Get started" : "Continue"}
+                    onPress={() => setStepIndex(stepIndex + 1)}
+                />
+            </>
         ) : (
             <>
                 <Button

@@ -42,10 +42,6 @@ export function WelcomeStep(): ReactElement {
                     hasDivider={false}
                 />
             </View>
-            <Text variant="caption" color="secondaryText" align="center">
-                RenewBy is not affiliated with any government. The official source is the U.S.
-                Department of State, at travel.state.gov.
-            </Text>
         </>
     )
 }
