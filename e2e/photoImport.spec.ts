@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test"
 import { decode } from "jpeg-js"
 import { buildPng, insertExif } from "../test/builders/buildImageFiles"
 import { expect, openPreview, openTab, press, test } from "./support/fixtures"
@@ -35,6 +36,13 @@ function encodeStoredPixels(orientation: number) {
     )
 }
 
+/** An import is saved only after a line has moved. */
+async function saveImport(page: Page) {
+    await press(page, "Move line down")
+    await press(page, "Move line up")
+    return saveDraft(page)
+}
+
 function expectUpright(jpeg: Buffer) {
     const { markerX, markerY } = measureFigure(UPRIGHT_JPEG)
     expect(measureFigure(jpeg)).toMatchObject({
@@ -55,14 +63,14 @@ for (const orientation of Object.keys(UPRIGHT_POSITIONS).map(Number)) {
             "image/jpeg",
             insertExif(encodeStoredPixels(orientation), orientation),
         )
-        expectUpright((await saveDraft(page)).source)
+        expectUpright((await saveImport(page)).source)
     })
 }
 
 test("a sideways photo without EXIF can be rotated upright", async ({ page }) => {
     await importFile(page, "image/jpeg", encodeStoredPixels(6))
     await press(page, "Rotate photo")
-    expectUpright((await saveDraft(page)).source)
+    expectUpright((await saveImport(page)).source)
 })
 
 test("the source's metadata reaches no stored file", async ({ page }) => {
@@ -71,7 +79,7 @@ test("the source's metadata reaches no stored file", async ({ page }) => {
         "image/jpeg",
         insertExif(UPRIGHT_JPEG, 1, Buffer.from("GPS 38.89N 77.04W")),
     )
-    const { source, crop } = await saveDraft(page)
+    const { source, crop } = await saveImport(page)
     expect(/Exif|GPS 38/.test(Buffer.concat([source, crop]).toString("latin1"))).toBe(false)
 })
 
@@ -81,7 +89,7 @@ test("transparency becomes white behind an unchanged figure", async ({ page }) =
         "image/png",
         buildPng(WIDTH, HEIGHT, createFigure(LANDMARKS, [0, 0, 0, 0])),
     )
-    const { source } = await saveDraft(page)
+    const { source } = await saveImport(page)
     expect([...decode(source).data.subarray(0, 3)]).toEqual([255, 255, 255])
     expectUpright(source)
 })
@@ -93,7 +101,7 @@ for (const [name, width, height] of [
 ] as const) {
     test(`the head in a ${name} is cropped to the target position`, async ({ page }) => {
         await importFile(page, "image/jpeg", await drawCenteredHead(page, { width, height }))
-        expect(measureFigure((await saveDraft(page)).crop)).toMatchObject({
+        expect(measureFigure((await saveImport(page)).crop)).toMatchObject({
             crownY: expect.closeTo(60, -1),
             chinY: expect.closeTo(416, -1),
             centerX: expect.closeTo(300, -1),

@@ -188,6 +188,11 @@ describe("importing", () => {
         expect(screen.queryByText(/^Within/)).toBeNull()
     })
 
+    test("cannot be saved before a line is moved", async () => {
+        await importPhoto(SIZE)
+        expect(screen.getByRole("button", { name: "Use this photo" })).toBeDisabled()
+    })
+
     test("shows the head height after a line is moved", async () => {
         await importPhoto(SIZE)
         await press("Move line down")

@@ -38,6 +38,7 @@ export function AlignEditor({
     )
     const [isSaving, setIsSaving] = useState(false)
     const isSavingRef = useRef(false)
+    const isGuess = isInitialGuess && !hasMoved
     const result = computeCrop({ imageWidth: image.width, imageHeight: image.height, ...landmarks })
     const crop = result.status === "ok" ? { x: result.x, y: result.y, size: result.size } : null
 
@@ -65,7 +66,7 @@ export function AlignEditor({
                     />
                     <Button
                         label="Use this photo"
-                        isDisabled={!crop}
+                        isDisabled={!crop || isGuess}
                         isBusy={isSaving}
                         onPress={() => void saveAlignment()}
                         style={styles.primary}
@@ -86,7 +87,7 @@ export function AlignEditor({
                     image={image}
                     landmarks={landmarks}
                     result={result}
-                    isGuess={isInitialGuess && !hasMoved}
+                    isGuess={isGuess}
                 />
                 <NudgeControls selectedName={selectedName} dispatch={dispatch} />
             </ScrollView>
