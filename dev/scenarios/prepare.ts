@@ -4,18 +4,8 @@ import { toIsoDate } from "../../src/domain/dates"
 import { getRecordOwner, isOwnedBy } from "../../src/domain/personRecord"
 import type { QuizAnswers } from "../../src/domain/quizAnswers"
 import type { Route } from "../../src/domain/route"
+import { buildQuizAnswers } from "../../test/builders/buildQuizAnswers"
 import { openStores, type Scenario } from "./Scenario"
-
-const RENEWAL_ANSWERS: QuizAnswers = {
-    passportCondition: "intact",
-    ageAtIssue: "16_or_older",
-    issuePeriod: "1_to_15_years",
-    dataChange: "none",
-    currentAge: "25_or_older",
-    expiryPeriod: "within_1_year",
-    residence: "us",
-    travelWindow: "none",
-}
 
 /** Requires the `family` scenario. */
 function createRouteScenario(
@@ -32,7 +22,7 @@ function createRouteScenario(
             await quizSessions.save(profile, () => ({
                 ...getRecordOwner(profile),
                 route,
-                answers: { ...RENEWAL_ANSWERS, ...answers },
+                answers: buildQuizAnswers(answers),
                 completedAt: services.getNow().toISOString(),
             }))
             await settings.save({ preparingProfileId: profileId })

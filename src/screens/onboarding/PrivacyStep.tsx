@@ -2,12 +2,12 @@ import type { ReactElement } from "react"
 import { Notice } from "../../components/feedback/Notice"
 import { PrivacyIllustration } from "../../components/feedback/PrivacyIllustration"
 import { StateField } from "../../components/form/StateField"
-import { StepIntroduction } from "./StepIntroduction"
+import { EmptyState } from "../../components/feedback/EmptyState"
 
 export function PrivacyStep(): ReactElement {
     return (
         <>
-            <StepIntroduction
+            <EmptyState
                 title="It stays on this phone"
                 message="No account, no tracking and no internet connection."
                 illustration={<PrivacyIllustration />}

@@ -7,13 +7,13 @@ import { MONTHS_PER_YEAR } from "../../domain/expiry"
 import { getReminderContent } from "../../domain/reminders"
 import { useToday } from "../../hooks/useClock"
 import { ReminderIllustration } from "./ReminderIllustration"
-import { StepIntroduction } from "./StepIntroduction"
+import { EmptyState } from "../../components/feedback/EmptyState"
 
 export function RemindersStep(): ReactElement {
     const exampleContent = getReminderContent(addCalendarMonths(useToday(), MONTHS_PER_YEAR))
     return (
         <>
-            <StepIntroduction
+            <EmptyState
                 illustration={<ReminderIllustration />}
                 title="Hear about it in time"
                 message="Many countries want six months left on a passport, so reminders start a year ahead."

@@ -19,7 +19,7 @@ import { useSetting } from "../../hooks/useStoredData"
 import { StartOverRow } from "./StartOverRow"
 import { describeStep, STEP_COPY } from "./stepCopy"
 import { StepRow } from "./StepRow"
-import { useApplication } from "./useApplication"
+import { useApplication } from "../../hooks/useApplication"
 import { useOpenStep } from "./useOpenStep"
 
 export function PrepareScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { countChecks, PHOTO_CHECKS } from "../../domain/photo/draft"
 import type { PrepareStep } from "../../domain/prepareSteps"
 import { ROUTE_LABELS } from "../../domain/route"
 import { SUBMISSION_COPY } from "./checklist/submissionCopy"
-import type { Application } from "./useApplication"
+import type { Application } from "../../hooks/useApplication"
 
 export const STEP_COPY: Record<
     PrepareStep,

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
 import type { PrepareStep } from "../../domain/prepareSteps"
-import type { Application } from "./useApplication"
+import type { Application } from "../../hooks/useApplication"
 
 /** Returns a function that opens a step, at its saved result where it has one. */
 export function useOpenStep({

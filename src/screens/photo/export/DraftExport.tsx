@@ -9,7 +9,7 @@ import { Stack } from "../../../components/layout/Stack"
 import { countChecks, type PhotoDraft } from "../../../domain/photo/draft"
 import type { SheetLayoutName } from "../../../domain/photo/sheet"
 import { OutdatedNotice } from "../drafts/OutdatedNotice"
-import { useIsRenewingOnline } from "../drafts/useIsRenewingOnline"
+import { useApplication } from "../../../hooks/useApplication"
 import { useRetake } from "../drafts/useRetake"
 import { DeliveryNotice } from "./DeliveryNotice"
 import { ExportActions } from "./ExportActions"
@@ -45,7 +45,7 @@ const LAYOUT_OPTIONS = [
 export function DraftExport({ draft }: DraftExportProps): ReactElement {
     const scrollRef = useRef<ScrollView>(null)
     const retakePhoto = useRetake(draft)
-    const initialPurpose = useIsRenewingOnline(draft) ? "online" : "print"
+    const initialPurpose = useApplication(draft.profileId).plan.route === "opr" ? "online" : "print"
     const [purpose, setPurpose] = useState<"print" | "online">(initialPurpose)
     const [layoutName, setLayoutName] = useState<SheetLayoutName>("two_copies")
     const format = purpose === "online" ? "online" : layoutName

@@ -7,7 +7,7 @@ import { Section } from "../../../components/layout/Section"
 import { Text } from "../../../components/typography/Text"
 import { countChecks, PHOTO_CHECKS, type PhotoDraft } from "../../../domain/photo/draft"
 import { OutdatedNotice } from "../drafts/OutdatedNotice"
-import { useIsRenewingOnline } from "../drafts/useIsRenewingOnline"
+import { useApplication } from "../../../hooks/useApplication"
 import { useRetake } from "../drafts/useRetake"
 import { CheckRow } from "./CheckRow"
 import { CropSummary } from "./CropSummary"
@@ -20,7 +20,7 @@ interface DraftReviewProps {
 export function DraftReview({ draft }: DraftReviewProps): ReactElement {
     const navigation = useNavigation()
     const measurement = useMeasurement(draft)
-    const isRenewingOnline = useIsRenewingOnline(draft)
+    const isRenewingOnline = useApplication(draft.profileId).plan.route === "opr"
     const retakePhoto = useRetake(draft)
 
     function adjustCrop(): void {
