@@ -5,3 +5,4 @@ overrides:
     - files: "*.md"
       options:
           tabWidth: 2
+          proseWrap: never

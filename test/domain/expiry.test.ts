@@ -10,7 +10,12 @@ import {
 import { TIME_ZONES } from "../support/timeZones"
 
 const CASES = [
-    { today: "2027-01-10", expiryDate: "2027-01-09", text: "Not valid for travel", status: "expired" },
+    {
+        today: "2027-01-10",
+        expiryDate: "2027-01-09",
+        text: "Not valid for travel",
+        status: "expired",
+    },
     { today: "2027-01-10", expiryDate: "2027-01-10", text: "Expires today", status: "renew_now" },
     {
         today: "2027-01-10",
