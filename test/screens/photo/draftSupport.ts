@@ -30,7 +30,7 @@ export async function renderDraftList({
     if (sourceJpeg) services.files.seedPhoto(photoDraft.sourceFileName, sourceJpeg)
     await renderApp({
         services,
-        profiles: [buildProfile()],
+        profiles: [buildProfile({ issueDate: "2017-06-01", expiryDate: "2027-05-31" })],
         photoDrafts: [photoDraft],
         quizSessions,
     })

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native"
 import { decode } from "jpeg-js"
+import { buildQuizAnswers } from "../../builders/buildQuizAnswers"
 import { drawImage, drawPortrait, encodeJpeg } from "../../builders/drawPortrait"
 import { containsText, insertSegment, readDensity } from "../../builders/jpegSegments"
 import type { FakeServices } from "../../fakes/createFakeServices"
@@ -11,7 +12,7 @@ const ICC_MARKER = 0xe2
 const ONLINE_SESSION = {
     profileId: "ana",
     passportRevision: 0,
-    answers: {},
+    answers: buildQuizAnswers(),
     route: "opr",
     completedAt: "2027-01-05T17:00:00.000Z",
 }
