@@ -11,17 +11,19 @@ export function ScenarioPanel(): ReactElement {
             <iframe title="RenewBy" src={location.href} allow="camera" style={styles.phone} />
             <form style={styles.form}>
                 <h1>RenewBy preview</h1>
-                {Object.entries(SCENARIOS).map(([name, { description }]) => (
-                    <label key={name}>
-                        <input
-                            type="checkbox"
-                            name="scenario"
-                            value={name}
-                            defaultChecked={parameters.getAll("scenario").includes(name)}
-                        />{" "}
-                        {description}
-                    </label>
-                ))}
+                <div style={styles.scenarios}>
+                    {Object.entries(SCENARIOS).map(([name, { description }]) => (
+                        <label key={name}>
+                            <input
+                                type="checkbox"
+                                name="scenario"
+                                value={name}
+                                defaultChecked={parameters.getAll("scenario").includes(name)}
+                            />{" "}
+                            {description}
+                        </label>
+                    ))}
+                </div>
                 <label>
                     Fixed date{" "}
                     <input type="date" name="today" defaultValue={parameters.get("today") ?? ""} />
@@ -53,6 +55,7 @@ const styles = {
         border: 0,
         borderRadius: 28,
     },
-    form: { display: "flex", flexDirection: "column", gap: 6 },
+    form: { display: "flex", flexDirection: "column", gap: 12, maxHeight: 844 },
+    scenarios: { display: "grid", gap: 6, overflow: "auto" },
     button: { padding: 12 },
 } satisfies Record<string, CSSProperties>

@@ -36,7 +36,7 @@ export function RequirementCard({ country, trip, profiles }: RequirementCardProp
                     )}
                     <Text variant="detail">
                         {hasKnownRule
-                            ? "Passports must be valid through "
+                            ? `For ${country.name}, passports must be valid through `
                             : `${country.validityNote} Passports must be valid at least through `}
                         <Text variant="detailStrong">
                             {formatDate(getRequiredExpiryDate(trip)).replaceAll(
